@@ -1,0 +1,26 @@
+import { defineConfig } from 'vitest/config';
+
+const TEST_TIMEOUT_MS = 60_000;
+const sharedOptions = {
+  setupFiles: ['test/support/seedProperties.ts'],
+  testTimeout: TEST_TIMEOUT_MS,
+  hookTimeout: TEST_TIMEOUT_MS,
+};
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          ...sharedOptions,
+          name: 'unit',
+          include: [
+            '{core,server,bridge,navdata,dev}/**/*.test.ts',
+            'test/integration/**/*.test.ts',
+          ],
+        },
+      },
+      { test: { ...sharedOptions, name: 'samples', include: ['test/samples/*.test.ts'] } },
+    ],
+  },
+});

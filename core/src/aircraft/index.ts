@@ -1,0 +1,2 @@
+export * from './aircraftType.ts';
+export * from './catalogue.ts';

@@ -1,0 +1,2 @@
+export * from './fuelResult.ts';
+export * from './tripFuel.ts';

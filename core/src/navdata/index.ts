@@ -1,0 +1,3 @@
+export * from './airport.ts';
+export * from './navDatabase.ts';
+export * from './navpoint.ts';

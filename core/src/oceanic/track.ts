@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import { positionSchema } from '../geo/index.ts';
+import { NAVPOINT_KINDS } from '../navdata/index.ts';
+
+/** A track as its message gives it; the element type of `GET /tracks`. */
+export const publishedTrackSchema = z.object({
+  /** The letter or number. It is reused daily, so it is not a key on its own. */
+  id: z.string(),
+  system: z.enum(['NAT', 'PACOTS']),
+  direction: z.enum(['EAST', 'WEST']),
+  /** In flying order, spelled as in the message. */
+  fixes: z.array(z.string()),
+  validFrom: z.iso.datetime(),
+  validTo: z.iso.datetime(),
+  /** Flight levels (350 is FL350). Empty means unrestricted. */
+  levels: z.array(z.number()),
+  tmi: z.string().nullable(),
+  /** The band of flight levels that needs PBCS approval. */
+  pbcs: z.object({ minLevel: z.number(), maxLevel: z.number() }).nullable(),
+  narRoutes: z.array(z.string()),
+  feederRoutes: z.array(z.string()),
+  remarks: z.array(z.string()),
+});
+export type PublishedTrack = z.infer<typeof publishedTrackSchema>;
+
+/** A published track as the app holds it. */
+export const oceanicTrackSchema = publishedTrackSchema.extend({
+  fetchedAt: z.iso.datetime(),
+  source: z.enum(['FEED', 'PASTED']),
+});
+export type OceanicTrack = z.infer<typeof oceanicTrackSchema>;
+
+const trackPointSchema = positionSchema.extend({
+  ident: z.string(),
+  kind: z.enum([...NAVPOINT_KINDS, 'COORDINATE']),
+});
+export type TrackPoint = z.infer<typeof trackPointSchema>;
+
+/** A track with its fixes resolved to positions. It can be flown only when `unplaced` is empty. */
+export const resolvedTrackSchema = oceanicTrackSchema.extend({
+  points: z.array(trackPointSchema),
+  unplaced: z.array(z.string()),
+});
+export type ResolvedTrack = z.infer<typeof resolvedTrackSchema>;

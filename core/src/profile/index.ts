@@ -1,0 +1,2 @@
+export * from './groundSpeed.ts';
+export * from './profile.ts';

@@ -1,0 +1,2 @@
+export * from './routeFinder.ts';
+export * from './routePoint.ts';

@@ -1,0 +1,3 @@
+export * from './airportWeather.ts';
+export * from './colorScales.ts';
+export * from './tiles.ts';

@@ -1,1 +1,3 @@
+export type { ParsedTracks, TrackProblem } from './messages/message.ts';
+export * from './messages/parseTracks.ts';
 export * from './track.ts';

@@ -43,3 +43,32 @@ export const resolvedTrackSchema = oceanicTrackSchema.extend({
   unplaced: z.array(z.string()),
 });
 export type ResolvedTrack = z.infer<typeof resolvedTrackSchema>;
+
+export type TrackSystem = PublishedTrack['system'];
+export type TrackDirection = PublishedTrack['direction'];
+export type TrackIdentity = Pick<PublishedTrack, 'system' | 'id'>;
+export type ValidityWindow = Pick<PublishedTrack, 'validFrom' | 'validTo'>;
+
+/** Unique among published tracks: two days' issues of one identifier can coexist. */
+export function getTrackKey({ system, id, validFrom }: PublishedTrack): string {
+  return `${system}-${id}-${validFrom}`;
+}
+
+/** "NAT V" or "PACOTS 2" */
+export function formatTrackName({ system, id }: TrackIdentity): string {
+  return `${system} ${id}`;
+}
+
+/** "NATV" or "PACOTS2": the `via` of a route's legs inside the track. */
+export function formatTrackDesignator({ system, id }: TrackIdentity): string {
+  return `${system}${id}`;
+}
+
+/** Orders by system, start of validity and identifier (2 before 11). */
+export function compareTracks(left: PublishedTrack, right: PublishedTrack): number {
+  return (
+    left.system.localeCompare(right.system) ||
+    Date.parse(left.validFrom) - Date.parse(right.validFrom) ||
+    left.id.padStart(2, '0').localeCompare(right.id.padStart(2, '0'))
+  );
+}

@@ -1,0 +1,5 @@
+export * from './palette';
+export * from './ThemeScope';
+export * from './tokens';
+export * from './useAppFonts';
+export * from './useColors';

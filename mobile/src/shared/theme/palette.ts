@@ -1,0 +1,51 @@
+export const LIGHT_PALETTE = {
+  accent: '#C2186B',
+  accentWash: '#FCE7F1',
+  onAccent: '#FFFFFF',
+  page: '#FFFFFF',
+  fill: '#F5F5F7',
+  line: '#E6E6EA',
+  text: '#1F2024',
+  secondary: '#3F4148',
+  quiet: '#666973',
+  good: '#0B6E5F',
+  goodWash: '#E2F5F0',
+  caution: '#8A5200',
+  cautionWash: '#FFF3DC',
+  danger: '#B42318',
+  dangerWash: '#FEECEB',
+  sea: '#E4EEF6',
+  land: '#FBFAF7',
+  coast: '#BCCAD6',
+  airway: '#2563A8',
+  /** The page colour over a blur; opaque enough for text where the platform draws no blur. */
+  translucentPage: '#FFFFFFE0',
+  scrim: '#00000066',
+};
+
+export type ColorName = keyof typeof LIGHT_PALETTE;
+export type Palette = Record<ColorName, string>;
+
+export const DARK_PALETTE: Palette = {
+  accent: '#FF6FB1',
+  accentWash: '#3A1729',
+  onAccent: '#24040F',
+  page: '#14161B',
+  fill: '#1E2128',
+  line: '#2E323B',
+  text: '#F3F4F6',
+  secondary: '#CDD0D7',
+  quiet: '#9A9FAB',
+  good: '#5FD6BE',
+  goodWash: '#12332D',
+  caution: '#F5C062',
+  cautionWash: '#35280E',
+  danger: '#FF8A80',
+  dangerWash: '#3B1715',
+  sea: '#0D1520',
+  land: '#1C232D',
+  coast: '#34414F',
+  airway: '#6FA8E8',
+  translucentPage: '#14161BE0',
+  scrim: '#00000066',
+};

@@ -1,0 +1,69 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { BlurView } from 'expo-blur';
+import { use, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { SPACING, useColors, useIsDarkTheme } from '@/shared/theme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const ICON_SIZE = 22;
+
+export function FloatingTabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const colors = useColors();
+  const blurTint = useIsDarkTheme() ? 'dark' : 'light';
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
+
+  return (
+    <View
+      className="absolute bottom-0 w-full max-w-tabBar self-center px-md"
+      style={{ paddingBottom: Math.max(insets.bottom, SPACING.lg) }}
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+    >
+      <View className="overflow-hidden rounded-full border border-line">
+        <BlurView tint={blurTint}>
+          <View role="tablist" className="flex-row bg-translucentPage px-sm">
+            {state.routes.map((route, index) => {
+              const focused = index === state.index;
+              const color = focused ? 'accent' : 'quiet';
+              return (
+                <Touchable
+                  key={route.key}
+                  role="tab"
+                  accessibilityLabel={route.name}
+                  aria-selected={focused}
+                  className="flex-1 items-center gap-xxs py-sm"
+                  onPress={() => navigation.navigate(route.name, route.params)}
+                >
+                  {descriptors[route.key]?.options.tabBarIcon?.({
+                    focused,
+                    color: colors[color],
+                    size: ICON_SIZE,
+                  })}
+                  <Text
+                    size="tiny"
+                    weight={focused ? 'bold' : 'medium'}
+                    color={color}
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                  >
+                    {route.name}
+                  </Text>
+                </Touchable>
+              );
+            })}
+          </View>
+        </BlurView>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps } from 'react-native';
+
+interface TouchableProps extends PressableProps {
+  accessibilityLabel: string;
+}
+
+/** The base of every control: a label for screen readers, a pressed state and a 44 pt target. */
+export function Touchable({
+  className,
+  disabled,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      className={clsx(
+        'min-h-target min-w-target active:opacity-60',
+        disabled && 'opacity-40',
+        className,
+      )}
+      {...pressableProps}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'app.thirtywest';
+const ICON_BACKGROUND = '#C2186B';
+
+const config: ExpoConfig = {
+  name: 'Thirty West',
+  slug: 'thirty-west',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: ICON_BACKGROUND,
+    },
+  },
+  plugins: [
+    '@rnmapbox/maps',
+    'expo-asset',
+    'expo-font',
+    'expo-sqlite',
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 260, backgroundColor: ICON_BACKGROUND },
+    ],
+  ],
+  extra: {
+    backendUrl: process.env.BACKEND_URL,
+    mapboxToken: process.env.MAPBOX_TOKEN,
+  },
+};
+
+export default config;

@@ -1,0 +1,20 @@
+import { systemClock } from '@thirty-west/core/time';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+
+import { createApp } from '@/app/createApp';
+import { createBackendClient } from '@/shared/api';
+import { systemFileSharing } from '@/shared/device/systemFileSharing';
+import { createUserDatabase } from '@/shared/storage';
+
+const buildSettings: { backendUrl?: string; mapboxToken?: string } =
+  Constants.expoConfig?.extra ?? {};
+
+registerRootComponent(
+  createApp({
+    clock: systemClock,
+    backend: createBackendClient(buildSettings.backendUrl),
+    userDatabase: createUserDatabase(),
+    fileSharing: systemFileSharing,
+  }),
+);

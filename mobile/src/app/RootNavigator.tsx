@@ -1,0 +1,29 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { DataSourcesPage } from '@/pages/data-sources';
+import type { StackRoutes } from '@/shared/navigation';
+import { useColors, useIsDarkTheme } from '@/shared/theme';
+
+import { PageErrorBoundary } from './PageErrorBoundary';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+function useNavigationTheme(): Theme {
+  const { accent, page } = useColors();
+  const baseTheme = useIsDarkTheme() ? DarkTheme : DefaultTheme;
+  return { ...baseTheme, colors: { ...baseTheme.colors, primary: accent, background: page } };
+}
+
+export function RootNavigator(): ReactElement {
+  return (
+    <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={PageErrorBoundary}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="DataSources" component={DataSourcesPage} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

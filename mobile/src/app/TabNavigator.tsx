@@ -1,0 +1,47 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { SettingsPage } from '@/pages/settings';
+import type { TabRoutes } from '@/shared/navigation';
+import { FloatingTabBar, Icon } from '@/shared/ui';
+
+import { PageErrorBoundary } from './PageErrorBoundary';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TAB_ICONS = {
+  Plans: 'paper-plane',
+  Tracks: 'git-network',
+  Map: 'map',
+  Simulator: 'desktop',
+  Settings: 'settings',
+} as const;
+
+function createTabOptions(routeName: keyof TabRoutes): BottomTabNavigationOptions {
+  const icon = TAB_ICONS[routeName];
+  return {
+    headerShown: false,
+    tabBarIcon: ({ focused, size }) => (
+      <Icon
+        name={focused ? icon : `${icon}-outline`}
+        size={size}
+        color={focused ? 'accent' : 'quiet'}
+      />
+    ),
+  };
+}
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <FloatingTabBar {...props} />}
+      screenOptions={({ route }) => createTabOptions(route.name)}
+      screenLayout={PageErrorBoundary}
+    >
+      <Tab.Screen name="Settings" component={SettingsPage} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './ui/ReserveSettings';
+export * from './ui/UnitSettings';
+export * from './ui/WeatherOpacitySetting';

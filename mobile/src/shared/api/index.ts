@@ -1,0 +1,2 @@
+export * from './backendClient';
+export * from './backendError';

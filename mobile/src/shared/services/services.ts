@@ -1,0 +1,22 @@
+import type { Clock } from '@thirty-west/core/time';
+import { createContext, use } from 'react';
+
+import type { BackendClient } from '@/shared/api';
+import type { FileSharing } from '@/shared/device/fileSharing';
+import type { UserDatabase } from '@/shared/storage';
+
+/** Everything the app talks to. An entry point hands these to `createApp`. */
+export interface AppServices {
+  clock: Clock;
+  backend: BackendClient;
+  userDatabase: UserDatabase;
+  fileSharing: FileSharing;
+}
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices was called outside a ServicesContext');
+  return services;
+}

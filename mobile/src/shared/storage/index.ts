@@ -1,0 +1,4 @@
+export * from './assetDatabase';
+export * from './storedDocument';
+export * from './useStoredDocument';
+export * from './userDatabase';

@@ -1,0 +1,29 @@
+import '@expo/metro-runtime';
+
+import { systemClock } from '@thirty-west/core/time';
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '@/app/createApp';
+import { createBackendClient } from '@/shared/api';
+import { createUserDatabase } from '@/shared/storage';
+
+import { downloadFileSharing } from './downloadFileSharing';
+import { PreviewFrame } from './PreviewFrame';
+import { injectStorageFault } from './storageFaults';
+
+/** Browser tests name their own server with `?backend=`. */
+const pageParams = new URLSearchParams(location.search);
+const userDatabase = createUserDatabase();
+
+const App = createApp({
+  clock: systemClock,
+  backend: createBackendClient(pageParams.get('backend') ?? process.env.EXPO_PUBLIC_BACKEND_URL),
+  userDatabase: { ...userDatabase, execute: injectStorageFault(userDatabase.execute) },
+  fileSharing: { shareFile: injectStorageFault(downloadFileSharing.shareFile) },
+});
+
+registerRootComponent(() => (
+  <PreviewFrame hasSampleData={process.env.EXPO_PUBLIC_LIVE !== '1'}>
+    <App />
+  </PreviewFrame>
+));

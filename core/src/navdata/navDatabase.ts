@@ -7,6 +7,11 @@ export type SqlValue = string | number | null;
 /** Runs one read-only statement against one SQLite file. */
 export type SqlQuery = <Row>(sql: string, params: SqlValue[]) => Promise<Row[]>;
 
+export interface NavDatabaseFiles {
+  airports: SqlQuery;
+  airways: SqlQuery;
+}
+
 export interface NavDatabase {
   /** The AIRAC cycle of the airways, as "2013.10". */
   getCycle(): Promise<string>;
@@ -20,8 +25,14 @@ export interface NavDatabase {
   findNavpoints(idents: string[]): Promise<Navpoint[]>;
   /** Every segment of the airways called `name`, in no particular order. */
   findAirwaySegments(name: string): Promise<AirwaySegment[]>;
+  /** The most important first. */
   listAirports(box: BoundingBox, sizes: AirportSummary['size'][]): Promise<AirportSummary[]>;
   /** Fixes are limited to those on an airway and oceanic gateways. */
   listNavpoints(box: BoundingBox, kinds: NavpointKind[]): Promise<Navpoint[]>;
+  /** The fixes that `listNavpoints` leaves out, most of them part of a terminal procedure. */
+  listOffAirwayFixes(box: BoundingBox): Promise<Navpoint[]>;
+  /** The segments whose bounding box overlaps `box`, even if both ends lie outside it. */
   listAirwaySegments(box: BoundingBox, layer: 'HIGH' | 'LOW'): Promise<AirwaySegment[]>;
+  /** The encoded graph that the route finder searches. */
+  loadRouteGraph(): Promise<ArrayBuffer>;
 }

@@ -1,0 +1,12 @@
+import { computeDistanceNm, type Position } from '../geo/index.ts';
+
+/** A copy of `points`, the nearest to `origin` first. */
+export function sortByDistance<Point extends Position>(
+  points: readonly Point[],
+  origin: Position,
+): Point[] {
+  return points
+    .map((point) => ({ point, distanceNm: computeDistanceNm(origin, point) }))
+    .sort((left, right) => left.distanceNm - right.distanceNm)
+    .map(({ point }) => point);
+}

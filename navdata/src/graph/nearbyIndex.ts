@@ -1,0 +1,43 @@
+import { computeDistanceNm, EARTH_RADIUS_NM, type Position } from '@thirty-west/core/geo';
+import { convertToUnitVector } from '@thirty-west/core/route';
+
+import { groupBy } from '../groupBy.ts';
+
+interface NearbyPoint {
+  index: number;
+  position: Position;
+  distanceNm: number;
+}
+
+const CELL_OFFSETS = [-1, 0, 1];
+
+/**
+ * Returns a function that lists the `points` within `radiusNm` of a position, in no order.
+ * Its cells are cubes in space, so the poles and the antimeridian need no special case.
+ */
+export function createNearbyIndex(
+  points: Position[],
+  radiusNm: number,
+): (centre: Position) => NearbyPoint[] {
+  const toCell = (value: number): number => Math.floor((value * EARTH_RADIUS_NM) / radiusNm);
+  const cells = groupBy(points.entries(), ([, point]) =>
+    convertToUnitVector(point).map(toCell).join(),
+  );
+
+  return (centre) => {
+    const [x, y, z] = convertToUnitVector(centre);
+    const cellKeys = CELL_OFFSETS.flatMap((dx) =>
+      CELL_OFFSETS.flatMap((dy) =>
+        CELL_OFFSETS.map((dz) => [toCell(x) + dx, toCell(y) + dy, toCell(z) + dz].join()),
+      ),
+    );
+    const nearbyPoints: NearbyPoint[] = [];
+    for (const key of cellKeys) {
+      for (const [index, position] of cells.get(key) ?? []) {
+        const distanceNm = computeDistanceNm(centre, position);
+        if (distanceNm <= radiusNm) nearbyPoints.push({ index, position, distanceNm });
+      }
+    }
+    return nearbyPoints;
+  };
+}

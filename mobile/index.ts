@@ -5,6 +5,7 @@ import Constants from 'expo-constants';
 import { createApp } from '@/app/createApp';
 import { createBackendClient } from '@/shared/api';
 import { systemFileSharing } from '@/shared/device/systemFileSharing';
+import { createMapboxPainter } from '@/shared/map/mapbox/createMapboxPainter';
 import { createUserDatabase } from '@/shared/storage';
 
 const buildSettings: { backendUrl?: string; mapboxToken?: string } =
@@ -16,5 +17,6 @@ registerRootComponent(
     backend: createBackendClient(buildSettings.backendUrl),
     userDatabase: createUserDatabase(),
     fileSharing: systemFileSharing,
+    HostedMapPainter: createMapboxPainter(buildSettings.mapboxToken),
   }),
 );

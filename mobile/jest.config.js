@@ -9,8 +9,8 @@ const ESM_PACKAGES = [
   '@rnmapbox',
   'nativewind',
   'react-error-boundary',
-  'd3-',
-  'internmap',
+  'rbush',
+  'quickselect',
 ];
 
 module.exports = {

@@ -19,6 +19,7 @@ const App = createApp({
   clock: systemClock,
   backend: createBackendClient(pageParams.get('backend') ?? process.env.EXPO_PUBLIC_BACKEND_URL),
   userDatabase: { ...userDatabase, execute: injectStorageFault(userDatabase.execute) },
+  HostedMapPainter: null,
   fileSharing: { shareFile: injectStorageFault(downloadFileSharing.shareFile) },
 });
 

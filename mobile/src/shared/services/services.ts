@@ -3,6 +3,7 @@ import { createContext, use } from 'react';
 
 import type { BackendClient } from '@/shared/api';
 import type { FileSharing } from '@/shared/device/fileSharing';
+import type { HostedMapPainter } from '@/shared/map/mapPainter';
 import type { UserDatabase } from '@/shared/storage';
 
 /** Everything the app talks to. An entry point hands these to `createApp`. */
@@ -11,6 +12,8 @@ export interface AppServices {
   backend: BackendClient;
   userDatabase: UserDatabase;
   fileSharing: FileSharing;
+  /** Null in a build without a map token, which draws the bundled chart instead. */
+  HostedMapPainter: HostedMapPainter | null;
 }
 
 export const ServicesContext = createContext<AppServices | null>(null);

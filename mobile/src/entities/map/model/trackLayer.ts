@@ -1,0 +1,65 @@
+import type { Position } from '@thirty-west/core/geo';
+
+import {
+  sampleGreatCircles,
+  type Label,
+  type LabelLayout,
+  type LineGroup,
+  type Projection,
+} from '@/shared/map/model';
+
+import { LABEL_STYLES, LINE_STYLES, SYMBOLS } from './chartStyles';
+
+export interface ChartTrack<TrackPoint extends Position = Position> {
+  key: string;
+  label: string;
+  points: readonly TrackPoint[];
+  tone: 'normal' | 'selected' | 'muted';
+}
+
+/** In drawing order. */
+const TONE_STYLES = [
+  { tone: 'muted', line: LINE_STYLES.mutedTrack, label: LABEL_STYLES.mutedTrack },
+  { tone: 'normal', line: LINE_STYLES.track, label: LABEL_STYLES.track },
+  { tone: 'selected', line: LINE_STYLES.route, label: LABEL_STYLES.routePoint },
+] as const;
+
+export function buildTrackLines(tracks: readonly ChartTrack[]): LineGroup[] {
+  return TONE_STYLES.map(({ tone, line }) => ({
+    style: line,
+    paths: tracks
+      .filter((track) => track.tone === tone)
+      .map(({ points }) => sampleGreatCircles(points)),
+  }));
+}
+
+/** Labels each track beyond its entry, or else beyond its exit, or else on the line itself. */
+export function placeTrackLabels(
+  tracks: readonly ChartTrack[],
+  layout: LabelLayout,
+  { projectPosition }: Projection,
+): Label[] {
+  function placeLabel({ label: text, points }: ChartTrack, style: Label['style']): Label | null {
+    const [entry, exit] = [points[0], points.at(-1)];
+    if (!entry || !exit) return null;
+    const forwardX = projectPosition(exit).x < projectPosition(entry).x ? -1 : 1;
+    const placeBeyond = (position: Position, x: number): Label | null =>
+      layout.placeLabelBeside({ position, symbol: SYMBOLS.routeEnd }, { text, style }, [
+        { x, y: 0 },
+      ]);
+    return (
+      placeBeyond(entry, -forwardX) ??
+      placeBeyond(exit, forwardX) ??
+      sampleGreatCircles(points).reduce<Label | null>(
+        (label, position) => label ?? layout.placeLabelAt(position, { text, style }, 0),
+        null,
+      )
+    );
+  }
+
+  return [...TONE_STYLES]
+    .reverse()
+    .flatMap(({ tone, label }) =>
+      tracks.flatMap((track) => (track.tone === tone ? (placeLabel(track, label) ?? []) : [])),
+    );
+}

@@ -1,0 +1,3 @@
+export { BasemapPaths } from './svg/BasemapPaths';
+export { ScenePaths } from './svg/ScenePaths';
+export { SymbolIcon } from './svg/SymbolPath';

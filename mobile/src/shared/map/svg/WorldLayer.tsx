@@ -1,0 +1,46 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import { computeOffsetPx, type Camera, type Viewport } from '../model';
+
+interface WorldLayerProps {
+  /** The view that the children are drawn for. */
+  viewport: Viewport;
+  liveCamera: SharedValue<Camera>;
+}
+
+/** Keeps its children fixed to the world while the camera moves, by a transform alone. */
+export function WorldLayer({
+  viewport: { camera, size },
+  liveCamera,
+  children,
+}: PropsWithChildren<WorldLayerProps>): ReactElement {
+  const transformStyle = useAnimatedStyle(() => {
+    const live = liveCamera.get();
+    const { x, y } = computeOffsetPx(live, camera);
+    return {
+      transform: [{ translateX: x }, { translateY: y }, { scale: 2 ** (live.zoom - camera.zoom) }],
+    };
+  });
+
+  return (
+    <Animated.View
+      style={[
+        {
+          ...size,
+          position: 'absolute',
+          left: '50%',
+          top: '50%',
+          marginLeft: -size.width / 2,
+          marginTop: -size.height / 2,
+          pointerEvents: 'none',
+          // Gives the view a compositing layer of its own, so that moving it repaints nothing.
+          backfaceVisibility: 'hidden',
+        },
+        transformStyle,
+      ]}
+    >
+      {children}
+    </Animated.View>
+  );
+}

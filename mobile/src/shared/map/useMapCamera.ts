@@ -1,0 +1,95 @@
+import type { Position } from '@thirty-west/core/geo';
+import { useMemo, useState } from 'react';
+
+import {
+  centerCamera,
+  computeMinZoom,
+  createMercatorProjection,
+  fitCamera,
+  getFrameCenter,
+  isBeyondOverscan,
+  isInsideFrame,
+  unwrapCamera,
+  zoomCamera,
+  type Camera,
+  type Insets,
+  type Size,
+  type Viewport,
+} from './model';
+
+const MAX_FIT_ZOOM = 8;
+
+interface CameraState {
+  /** Where the camera is, or is about to arrive. */
+  current: Camera;
+  /** The camera of the scene. It stays behind until the scene no longer covers the view. */
+  drawn: Camera;
+  target: Camera;
+}
+
+/** The identity of this object changes only with the size of the view. */
+export interface CameraControls {
+  /** Centres `position` inside `insets`, zooming in to `minZoom` if that is closer. */
+  centerOn(position: Position, insets: Insets, minZoom?: number): void;
+  /** Like `centerOn`, but only if `position` is not already inside `insets`. */
+  revealPosition(position: Position, insets: Insets): void;
+  fitPositions(positions: readonly Position[], insets: Insets): void;
+  zoomBy(zoomDelta: number, insets: Insets): void;
+  /** Records a move that the painter has made by itself. */
+  recordCamera(camera: Camera): void;
+}
+
+export interface MapCamera {
+  viewport: Viewport;
+  target: Camera;
+  controls: CameraControls;
+}
+
+function applyCamera(state: CameraState, camera: Camera): CameraState {
+  const requiresRedraw = camera.zoom !== state.drawn.zoom || isBeyondOverscan(state.drawn, camera);
+  return { ...state, current: camera, drawn: requiresRedraw ? camera : state.drawn };
+}
+
+export function useMapCamera(size: Size, initialCamera: Camera): MapCamera {
+  const [{ drawn, target }, setState] = useState<CameraState>({
+    current: initialCamera,
+    drawn: initialCamera,
+    target: initialCamera,
+  });
+
+  const controls = useMemo((): CameraControls => {
+    function moveCamera(getCamera: (current: Camera) => Camera): void {
+      setState((state) => {
+        const camera = unwrapCamera(getCamera(state.current), state.current);
+        return { ...applyCamera(state, camera), target: camera };
+      });
+    }
+
+    return {
+      centerOn: (position, insets, minZoom = 0) =>
+        moveCamera(({ zoom }) => centerCamera(position, Math.max(zoom, minZoom), { size, insets })),
+      revealPosition: (position, insets) =>
+        moveCamera((camera) => {
+          const point = createMercatorProjection({ camera, size }).projectPosition(position);
+          const frame = { size, insets };
+          return isInsideFrame(point, frame) ? camera : centerCamera(position, camera.zoom, frame);
+        }),
+      fitPositions: (positions, insets) =>
+        moveCamera(() =>
+          fitCamera(
+            positions,
+            { size, insets },
+            { minZoom: computeMinZoom(size), maxZoom: MAX_FIT_ZOOM },
+          ),
+        ),
+      zoomBy: (zoomDelta, insets) =>
+        moveCamera((camera) =>
+          zoomCamera({ camera, size }, zoomDelta, getFrameCenter({ size, insets })),
+        ),
+      recordCamera: (camera) => setState((state) => applyCamera(state, camera)),
+    };
+  }, [size]);
+
+  const viewport = useMemo(() => ({ camera: drawn, size }), [drawn, size]);
+  return { viewport, target, controls };
+}

@@ -9,3 +9,8 @@ export function normalizeCourse(courseDeg: number): number {
 export function normalizeLongitude(lon: number): number {
   return lon >= -180 && lon < 180 ? lon : normalizeCourse(lon + 180) - 180;
 }
+
+/** The smaller of the two turns from one course to the other, 0 to 180. */
+export function computeAngleBetweenDeg(firstDeg: number, secondDeg: number): number {
+  return Math.abs(normalizeLongitude(secondDeg - firstDeg));
+}

@@ -23,12 +23,21 @@ function cleanFrequencies(frequencies: Frequency[]): Frequency[] {
   return [...new Map(entries).values()];
 }
 
-/** Drops helipads ("H1") and runways of unknown length, and writes "9L" as "09L". */
+/** "9L" becomes "09L". */
+export function padRunwayIdent(ident: string): string {
+  return ident.replace(/^\d(?!\d)/, '0$&');
+}
+
+export function isHelipadIdent(ident: string | null): boolean {
+  return ident?.startsWith('H') ?? false;
+}
+
+/** Drops helipads and runways of unknown length. */
 function cleanRunways(runways: Runway[]): Runway[] {
   return runways
-    .filter(({ ident, lengthFt }) => lengthFt > 0 && !ident?.startsWith('H'))
+    .filter(({ ident, lengthFt }) => lengthFt > 0 && !isHelipadIdent(ident))
     .map(({ ident, lengthFt, headingDeg }) => ({
-      ident: ident?.replace(/^\d(?!\d)/, '0$&') ?? null,
+      ident: ident && padRunwayIdent(ident),
       lengthFt: Math.round(lengthFt),
       headingDeg: headingDeg === null ? null : normalizeCourse(Math.round(headingDeg)),
     }))

@@ -17,11 +17,22 @@ export interface AirportRow {
   elevationFt: number;
 }
 
+interface SourceRunwayEnd {
+  ident: string;
+  headingDeg: number;
+  lat: number;
+  lon: number;
+  displacedThresholdFt: number;
+  elevationFt: number | null;
+}
+
 export interface SourceRunway {
   lengthFt: number;
   widthFt: number;
+  /** In lower case, such as "asphalt". */
+  surface: string | null;
   /** Empty where the source has only the runway's size. Headings are true. */
-  ends: { ident: string; headingDeg: number; lat: number; lon: number }[];
+  ends: SourceRunwayEnd[];
 }
 
 interface SourceTables {
@@ -44,8 +55,10 @@ const AIRPORTS_SQL = `
 
 const RUNWAYS_SQL = `
   SELECT airport_id AS airportId, length_ft AS lengthFt, width_ft AS widthFt,
+    nullif(surface, 'unknown') AS surface,
     json_group_array(json_object(
-      'ident', ident, 'headingDeg', heading_degT, 'lat', latitude_deg, 'lon', longitude_deg
+      'ident', ident, 'headingDeg', heading_degT, 'lat', latitude_deg, 'lon', longitude_deg,
+      'displacedThresholdFt', coalesce(displaced_threshold_ft, 0), 'elevationFt', elevation_ft
     ) ORDER BY runway_ends.id) FILTER (WHERE ident IS NOT NULL) AS endsJson
   FROM runways LEFT JOIN runway_ends ON runway_id = runways.id
   GROUP BY runways.id ORDER BY length_ft DESC, runways.id`;

@@ -9,9 +9,15 @@ export interface AptAirport {
   rows: DatRow[];
 }
 
+interface AptRunwayEnd extends Position {
+  ident: string;
+  displacedThresholdM: number;
+}
+
 export interface AptRunway {
   widthM: number;
-  ends: [Position & { ident: string }, Position & { ident: string }];
+  surfaceCode: number;
+  ends: [AptRunwayEnd, AptRunwayEnd];
 }
 
 const APT_VERSION = 1000;
@@ -47,9 +53,18 @@ export function parseAptRunways({ rows }: AptAirport): AptRunway[] {
     .filter(([code]) => code === RUNWAY_CODE)
     .map((row) => ({
       widthM: readNumber(row, 1),
+      surfaceCode: readNumber(row, 2),
       ends: [
-        { ident: readText(row, 8), ...readPosition(row, 9) },
-        { ident: readText(row, 17), ...readPosition(row, 18) },
+        {
+          ident: readText(row, 8),
+          ...readPosition(row, 9),
+          displacedThresholdM: readNumber(row, 11),
+        },
+        {
+          ident: readText(row, 17),
+          ...readPosition(row, 18),
+          displacedThresholdM: readNumber(row, 20),
+        },
       ],
     }));
 }

@@ -11,8 +11,11 @@ import { logRequests } from './http/requestLog.ts';
 import { createRouter } from './http/router.ts';
 import type { Logger } from './logger.ts';
 import type { Subject } from './subject.ts';
+import { createTracksSubject } from './tracks/tracksSubject.ts';
 import { createRefresher } from './upstream/refresher.ts';
 import { createAirportWeatherSubject } from './weather/airport/airportWeatherSubject.ts';
+import { createTilesSubject } from './weather/tiles/tilesSubject.ts';
+import { createWindsSubject } from './weather/winds/windsSubject.ts';
 
 export interface ServerOptions {
   clock: Clock;
@@ -32,7 +35,12 @@ export interface Server {
 export function createServer(feeds: Feeds, db: Database, options: ServerOptions): Server {
   const { clock, logger, rateLimit } = options;
   const context = { db, clock, logger };
-  const subjects: Subject[] = [createAirportWeatherSubject(feeds.airportWeather, context)];
+  const subjects: Subject[] = [
+    createTracksSubject(feeds.tracks, context),
+    createWindsSubject(feeds.gfs, context),
+    createTilesSubject(feeds.gfs, context),
+    createAirportWeatherSubject(feeds.airportWeather, context),
+  ];
   const refreshers = subjects
     .flatMap(({ jobs }) => jobs)
     .map((job) => createRefresher(job, clock, logger));

@@ -4,6 +4,10 @@ const feedUrl = z.url({ protocol: /^https?$/ });
 /** Paths are appended to it after a slash. */
 const feedBaseUrl = feedUrl.overwrite((url) => url.replace(/\/+$/, ''));
 
+const GFS_V16_PATH = 'gfs.{YYYYMMDD}/{HH}/atmos/gfs.t{HH}z.pgrb2.0p25.f{FFF}';
+const GFS_V17_PATH =
+  'gfs.{YYYYMMDD}/{HH}/products/atmos/grib2/0p25/gfs.t{HH}z.pres_a.0p25.f{FFF}.grib2';
+
 const settingsSchema = z.object({
   DATABASE_URL: z
     .string({ error: 'Required: the address of a PostgreSQL database' })
@@ -15,7 +19,16 @@ const settingsSchema = z.object({
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   FEED_TIMEOUT_MS: z.coerce.number().int().positive().default(30_000),
   FEED_USER_AGENT: z.string().default('ThirtyWest/1.0'),
+  NAT_TRACKS_URL: feedUrl.default('https://nms.aim.faa.gov/datanat/nat.json'),
+  PACIFIC_TRACKS_URL: feedUrl.default('https://www.daip.jcs.mil/daip/mobile/query'),
+  PACIFIC_TRACKS_CA_FILE: z.string().optional(),
   AVIATION_WEATHER_URL: feedBaseUrl.default('https://aviationweather.gov/api/data'),
+  GFS_URL: feedBaseUrl.default('https://noaa-gfs-bdp-pds.s3.amazonaws.com'),
+  GFS_PATH_TEMPLATES: z
+    .string()
+    .transform((list) => list.split(',').map((template) => template.trim()))
+    .pipe(z.array(z.string().includes('{FFF}')))
+    .default([GFS_V16_PATH, GFS_V17_PATH]),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

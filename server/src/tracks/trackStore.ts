@@ -1,0 +1,66 @@
+import {
+  publishedTrackSchema,
+  type PublishedTrack,
+  type TrackSystem,
+} from '@thirty-west/core/oceanic';
+import { eq } from 'drizzle-orm';
+
+import type { SubjectContext } from '../subject.ts';
+import type { RefreshJob } from '../upstream/refresher.ts';
+import { trackSets } from './schema.ts';
+import type { TrackFeed } from './trackFeeds.ts';
+
+export interface TrackSet {
+  system: TrackSystem;
+  tracks: PublishedTrack[];
+  fetchedAt: Date;
+}
+
+export interface TrackStore extends RefreshJob {
+  getTrackSet(): TrackSet | null;
+}
+
+const REFRESH_INTERVAL_MS = 10 * 60_000;
+
+/** Holds the last good tracks of one system, and calls `onChange` after replacing them. */
+export function createTrackStore(
+  feed: TrackFeed,
+  { db, clock, logger }: SubjectContext,
+  onChange: () => void,
+): TrackStore {
+  const { system } = feed;
+  let trackSet: TrackSet | null = null;
+
+  function setTracks(tracks: PublishedTrack[], fetchedAt: Date): void {
+    trackSet = { system, tracks, fetchedAt };
+    onChange();
+  }
+
+  return {
+    name: `${system.toLowerCase()}-tracks`,
+    intervalMs: REFRESH_INTERVAL_MS,
+    getTrackSet: () => trackSet,
+
+    async restore() {
+      const [row] = await db.select().from(trackSets).where(eq(trackSets.system, system));
+      if (!row) return null;
+      setTracks(publishedTrackSchema.array().parse(row.tracks), row.fetchedAt);
+      return row.fetchedAt;
+    },
+
+    async refresh() {
+      const now = clock.now();
+      const { tracks, problems } = await feed.fetchTracks(now);
+      if (problems.length > 0) logger.warn({ system, problems }, 'Some tracks were not parsed');
+      setTracks(tracks, now);
+    },
+
+    async persist() {
+      if (!trackSet) return;
+      await db
+        .insert(trackSets)
+        .values(trackSet)
+        .onConflictDoUpdate({ target: trackSets.system, set: trackSet });
+    },
+  };
+}

@@ -4,6 +4,7 @@ import { startServer, type RunningServer } from '@thirty-west/server/startServer
 
 import type { Fault } from '../feeds/faults.ts';
 import { startStandInFeeds, type StandInFeeds } from '../feeds/startStandInFeeds.ts';
+import type { TrackSchedule } from '../feeds/tracks/schedule.ts';
 import { createDatabaseIfMissing } from './databases.ts';
 
 export interface BackendOptions {
@@ -15,6 +16,7 @@ export interface BackendOptions {
   feedPort?: number;
   /** Faults that hold from the start, by feed name. */
   faults?: Record<string, Fault>;
+  trackSchedule?: TrackSchedule;
   /** Further server settings, such as `LOG_LEVEL`. The feeds' addresses cannot be overridden. */
   settings?: Environment;
 }
@@ -38,6 +40,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const feeds = await startStandInFeeds(clock, feedPort);
   try {
     for (const [feedName, fault] of Object.entries(faults)) feeds.setFault(feedName, fault);
+    if (options.trackSchedule) feeds.setTrackSchedule(options.trackSchedule);
     const settings = parseSettings({
       LOG_LEVEL: 'silent',
       ...options.settings,

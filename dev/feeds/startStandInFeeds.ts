@@ -4,8 +4,12 @@ import type { Environment } from '@thirty-west/server/settings';
 import { Hono } from 'hono';
 
 import { FAULTS, type Fault } from './faults.ts';
-import { createMetarFeed } from './metar.ts';
+import { createGfsFeed } from './gfs/gfsFeed.ts';
+import { createMetarFeed } from './metar/metarFeed.ts';
 import type { StandInFeed } from './standInFeed.ts';
+import { createNatFeed } from './tracks/natFeed.ts';
+import { createPacificFeed } from './tracks/pacificFeed.ts';
+import type { TrackSchedule } from './tracks/schedule.ts';
 
 export interface StandInFeeds {
   url: string;
@@ -13,6 +17,7 @@ export interface StandInFeeds {
   settings: Environment;
   /** Null makes the feed work again. */
   setFault(feedName: string, fault: Fault | null): void;
+  setTrackSchedule(schedule: TrackSchedule): void;
   getRequestCount(feedName: string): number;
   stop(): Promise<void>;
 }
@@ -24,7 +29,13 @@ interface FeedState {
 
 /** Serves every stand-in feed on one loopback port. */
 export async function startStandInFeeds(clock: Clock, port = 0): Promise<StandInFeeds> {
-  const feeds: StandInFeed[] = [createMetarFeed(clock)];
+  let trackSchedule: TrackSchedule = 'continuous';
+  const feeds: StandInFeed[] = [
+    createNatFeed(clock, () => trackSchedule),
+    createPacificFeed(clock, () => trackSchedule),
+    createGfsFeed(clock),
+    createMetarFeed(clock),
+  ];
   const states = new Map<string, FeedState>();
   const app = new Hono();
 
@@ -50,6 +61,9 @@ export async function startStandInFeeds(clock: Clock, port = 0): Promise<StandIn
     settings: Object.assign({}, ...feeds.map((feed) => feed.createSettings(`${url}/${feed.name}`))),
     setFault(feedName, fault) {
       getState(feedName).fault = fault;
+    },
+    setTrackSchedule(schedule) {
+      trackSchedule = schedule;
     },
     getRequestCount: (feedName) => getState(feedName).requestCount,
     stop: () => close(0),

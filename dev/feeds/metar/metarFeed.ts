@@ -7,8 +7,8 @@ import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { startOfHour } from 'date-fns/startOfHour';
 import { Hono, type Context } from 'hono';
 
-import { selectConditions, type Conditions } from './metarConditions.ts';
-import type { StandInFeed } from './standInFeed.ts';
+import { selectConditions, type Conditions } from './conditions.ts';
+import type { StandInFeed } from '../standInFeed.ts';
 
 const HPA_PER_INCH_OF_MERCURY = 33.8639;
 

@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+import { positionSchema } from '../../geo/index.ts';
+
+/** What the pilot has supplied where the navigation data falls short. It applies to every track. */
+export const trackCorrectionsSchema = z.object({
+  typedFixes: z.array(positionSchema.extend({ ident: z.string() })),
+  /** Unknown airways that the pilot has chosen to fly as a direct leg. */
+  directAirways: z.array(z.string()),
+});
+export type TrackCorrections = z.infer<typeof trackCorrectionsSchema>;
+export type TypedFix = TrackCorrections['typedFixes'][number];
+
+export const NO_TRACK_CORRECTIONS: TrackCorrections = { typedFixes: [], directAirways: [] };

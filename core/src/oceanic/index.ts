@@ -1,4 +1,15 @@
+export * from './fixTokens.ts';
 export type { ParsedTracks, TrackProblem } from './messages/message.ts';
 export * from './messages/parseTracks.ts';
+export * from './planning/clearance.ts';
+export { findOceanCrossing, type OceanCrossing } from './planning/crossing.ts';
+export * from './planning/oceanSpan.ts';
+export * from './planning/rankTracks.ts';
+export type * from './planning/request.ts';
+export type { UnsuitableReason } from './planning/suitability.ts';
+export * from './planning/trackLevel.ts';
+export * from './planning/trackWindow.ts';
+export * from './positions/corrections.ts';
+export * from './positions/resolveTracks.ts';
 export * from './track.ts';
 export * from './tracksContract.ts';

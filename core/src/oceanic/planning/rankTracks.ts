@@ -1,0 +1,93 @@
+import { getAircraft } from '../../aircraft/index.ts';
+import { computeFlight, type Flight } from '../../flight/index.ts';
+import type { RouteFinder, SearchControl } from '../../route/index.ts';
+import { computeRouteWinds } from '../../wind/index.ts';
+import type { ResolvedTrack } from '../track.ts';
+import { connectPaths, type OceanPath, type OceanRoute } from './connectPaths.ts';
+import { findOceanCrossing } from './crossing.ts';
+import { estimateCrossingTime, findOceanSpan } from './oceanSpan.ts';
+import { findOffTrackPath } from './offTrackPath.ts';
+import type { OceanicRequest } from './request.ts';
+import { findUnsuitableReason, type UnsuitableReason } from './suitability.ts';
+import { selectTrackCruiseFt } from './trackLevel.ts';
+import { getTrackStatus, isInWindow } from './trackWindow.ts';
+
+/** A whole route, flown from airport to airport. */
+export interface OceanicOption extends OceanRoute {
+  flight: Flight;
+  /** Null when the flight crosses neither ocean. */
+  crossingAt: Date | null;
+}
+
+export interface TrackOption extends OceanicOption {
+  track: ResolvedTrack;
+  crossingAt: Date;
+}
+
+export interface TrackRanking {
+  /** Every suitable track, the fastest first, whether or not the crossing is in its window. */
+  trackOptions: TrackOption[];
+  offTrackOption: OceanicOption;
+  unsuitableTracks: { track: ResolvedTrack; reason: UnsuitableReason }[];
+}
+
+function flyRoutes(routes: OceanRoute[], request: OceanicRequest): OceanicOption[] {
+  const { aircraftId, airports, departAt, forecast, reservePolicy } = request;
+  const inputs = routes.map((route) => ({ ...route, aircraftId, airports, winds: null }));
+  const windsByRoute = inputs.map(
+    (input) => forecast && computeRouteWinds(input, departAt, forecast),
+  );
+  // Times are comparable only when the forecast covers every route.
+  const isCovered = windsByRoute.every((winds) => winds !== null);
+
+  return routes.map((route, index) => {
+    const winds = isCovered ? windsByRoute[index]! : null;
+    const flight = computeFlight({ ...inputs[index]!, winds }, reservePolicy);
+    const span = findOceanSpan(route.waypoints, route.track);
+    return { ...route, flight, crossingAt: span && estimateCrossingTime(flight, span, departAt) };
+  });
+}
+
+/** Flies each suitable track and the best route off the tracks, and orders the tracks by time. */
+export async function rankTracks(
+  request: OceanicRequest,
+  routeFinder: RouteFinder,
+  control: SearchControl = {},
+): Promise<TrackRanking> {
+  const { airports, aircraftId, cruiseFt, tracks } = request;
+  const unsuitableTracks: TrackRanking['unsuitableTracks'] = [];
+  const paths: OceanPath[] = [];
+  for (const track of tracks) {
+    const reason = findUnsuitableReason(track, request);
+    const trackCruiseFt = selectTrackCruiseFt(track, getAircraft(aircraftId), cruiseFt) ?? cruiseFt;
+    if (reason) unsuitableTracks.push({ track, reason });
+    else paths.push({ track, points: track.points, cruiseFt: trackCruiseFt });
+  }
+
+  const crossing = findOceanCrossing(airports.dep, airports.dest);
+  const offTrackPoints = crossing && findOffTrackPath(request, crossing);
+  if (offTrackPoints) paths.push({ track: null, points: offTrackPoints, cruiseFt });
+
+  const routes = await connectPaths(paths, request, routeFinder, control);
+  if (!offTrackPoints) {
+    const airwayRequest = { ...airports, rules: 'IFR', routeType: 'AIRWAY', cruiseFt } as const;
+    const waypoints = await routeFinder.findRoute(airwayRequest, control);
+    routes.push({ track: null, cruiseFt, waypoints });
+  }
+
+  const options = flyRoutes(routes, request);
+  return {
+    trackOptions: options
+      .filter((option): option is TrackOption => option.track !== null)
+      .sort((left, right) => left.flight.fuel.eteMin - right.flight.fuel.eteMin),
+    offTrackOption: options.at(-1)!,
+    unsuitableTracks,
+  };
+}
+
+/** The fastest track that has not expired and whose window holds the flight's crossing. */
+export function findFastestTrack({ trackOptions }: TrackRanking, now: Date): TrackOption | null {
+  const isUsable = ({ track, crossingAt }: TrackOption): boolean =>
+    isInWindow(track, crossingAt) && getTrackStatus(track, now) !== 'EXPIRED';
+  return trackOptions.find(isUsable) ?? null;
+}

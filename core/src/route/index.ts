@@ -1,4 +1,11 @@
+export * from './createRouteFinder.ts';
+export * from './cruiseLevels.ts';
+export { splitLongDirectLegs } from './directLegs.ts';
+export * from './graph/encodeRouteGraph.ts';
+export { decodeRouteGraph, EDGE_DIRECTIONS } from './kernel/graphFormat.ts';
+export * from './kernel/search.ts';
+export type { RouteGraph, SearchPath, SearchRequest } from './kernel/types.ts';
 export * from './routeFinder.ts';
 export * from './routePoint.ts';
-export * from './graph/encodeRouteGraph.ts';
+export * from './searchThread.ts';
 export { convertToUnitVector } from './unitVector.ts';

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { positionSchema } from '../geo/index.ts';
+import {
+  formatIcaoCoordinate,
+  parseCoordinateToken,
+  positionSchema,
+  type Position,
+} from '../geo/index.ts';
 import { NAVPOINT_KINDS, type AirportSummary } from '../navdata/index.ts';
 
 export const FLIGHT_RULES = ['IFR', 'VFR'] as const;
@@ -29,4 +34,22 @@ export function createDirectPoint(point: Omit<RoutePoint, 'via' | 'band'>): Rout
 
 export function createAirportPoint(airport: AirportSummary): RoutePoint {
   return createDirectPoint({ ...airport, ident: airport.icao, kind: 'AIRPORT' });
+}
+
+export function createCoordinatePoint(position: Position): RoutePoint {
+  return createDirectPoint({
+    ...position,
+    ident: formatIcaoCoordinate(position),
+    kind: 'COORDINATE',
+  });
+}
+
+/**
+ * Some fixes are named like a coordinate, and often like the wrong one: "50N30" lies at 30°W but
+ * reads as 130°W. They become coordinate points so that route text and exports cannot mislead.
+ */
+export function createNavpointPoint(navpoint: Omit<RoutePoint, 'via' | 'band'>): RoutePoint {
+  const isNamedLikeCoordinate =
+    /\d/.test(navpoint.ident) && parseCoordinateToken(navpoint.ident) !== null;
+  return isNamedLikeCoordinate ? createCoordinatePoint(navpoint) : createDirectPoint(navpoint);
 }

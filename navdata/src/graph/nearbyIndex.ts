@@ -19,17 +19,17 @@ export function createNearbyIndex(
   points: Position[],
   radiusNm: number,
 ): (centre: Position) => NearbyPoint[] {
-  const toCell = (value: number): number => Math.floor((value * EARTH_RADIUS_NM) / radiusNm);
-  const cells = groupBy(points.entries(), ([, point]) =>
-    convertToUnitVector(point).map(toCell).join(),
-  );
+  function getCell(position: Position): [number, number, number] {
+    const { x, y, z } = convertToUnitVector(position);
+    const scale = EARTH_RADIUS_NM / radiusNm;
+    return [Math.floor(x * scale), Math.floor(y * scale), Math.floor(z * scale)];
+  }
+  const cells = groupBy(points.entries(), ([, point]) => getCell(point).join());
 
   return (centre) => {
-    const [x, y, z] = convertToUnitVector(centre);
+    const [x, y, z] = getCell(centre);
     const cellKeys = CELL_OFFSETS.flatMap((dx) =>
-      CELL_OFFSETS.flatMap((dy) =>
-        CELL_OFFSETS.map((dz) => [toCell(x) + dx, toCell(y) + dy, toCell(z) + dz].join()),
-      ),
+      CELL_OFFSETS.flatMap((dy) => CELL_OFFSETS.map((dz) => [x + dx, y + dy, z + dz].join())),
     );
     const nearbyPoints: NearbyPoint[] = [];
     for (const key of cellKeys) {

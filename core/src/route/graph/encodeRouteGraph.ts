@@ -1,13 +1,16 @@
 import { computeDistanceNm, type Position } from '../../geo/index.ts';
 import { FT_PER_FLIGHT_LEVEL } from '../../units/index.ts';
-import { convertToUnitVector } from '../unitVector.ts';
 import {
   AIRWAY_NAME_WIDTH,
   EDGE_DIRECTIONS,
+  FORMAT_VERSION,
+  HEADER_LENGTH,
   IDENT_WIDTH,
+  listSections,
   NODE_KINDS,
-  packSections,
-} from './graphFormat.ts';
+} from '../kernel/graphFormat.ts';
+import type { RouteGraph } from '../kernel/types.ts';
+import { convertToUnitVector } from '../unitVector.ts';
 
 /** One airway in one direction. */
 export interface GraphEdge {
@@ -64,6 +67,20 @@ function encodeText(text: string, width: number): number[] {
   return Array.from(text.padEnd(width), (character) => character.charCodeAt(0));
 }
 
+function packSections(values: Record<keyof RouteGraph, number[]>): ArrayBuffer {
+  const sections = listSections();
+  const header = new Uint32Array(HEADER_LENGTH);
+  header.set([FORMAT_VERSION, ...sections.map(({ name }) => values[name].length)]);
+  const arrays = [header, ...sections.map((section) => new section.type(values[section.name]))];
+  const bytes = new Uint8Array(arrays.reduce((sum, { byteLength }) => sum + byteLength, 0));
+  let byteOffset = 0;
+  for (const array of arrays) {
+    bytes.set(new Uint8Array(array.buffer), byteOffset);
+    byteOffset += array.byteLength;
+  }
+  return bytes.buffer;
+}
+
 /** `nodes` must be sorted from south to north. */
 export function encodeRouteGraph(nodes: GraphNode[]): ArrayBuffer {
   const vectors = nodes.map(({ point }) => convertToUnitVector(point));
@@ -78,9 +95,9 @@ export function encodeRouteGraph(nodes: GraphNode[]): ArrayBuffer {
   }
 
   return packSections({
-    nodeX: vectors.map(([x]) => x),
-    nodeY: vectors.map(([, y]) => y),
-    nodeZ: vectors.map(([, , z]) => z),
+    nodeX: vectors.map(({ x }) => x),
+    nodeY: vectors.map(({ y }) => y),
+    nodeZ: vectors.map(({ z }) => z),
     nodeKinds: nodes.map(({ point }) => NODE_KINDS.indexOf(point.kind)),
     nodeIdents: nodes.flatMap(({ point }) => encodeText(point.ident, IDENT_WIDTH)),
     neighbourOffsets: computeOffsets(nodes.map(({ neighbours }) => neighbours)),

@@ -1,0 +1,95 @@
+import {
+  computeDistanceNm,
+  listLegs,
+  normalizeLongitude,
+  RADIANS_PER_DEGREE,
+  type Position,
+} from '../geo/index.ts';
+import { divideGreatCircle } from './legGeometry.ts';
+import { createCoordinatePoint, createDirectPoint, type RoutePoint } from './routePoint.ts';
+
+const MAX_DIRECT_LEG_NM = 700;
+const MIN_DIRECT_LEG_NM = 1;
+/** Leaves room for both ends of a leg to move by up to 43 nm when rounded to whole degrees. */
+const MAX_UNROUNDED_LEG_NM = 600;
+const MIN_COORDINATE_SPACING_NM = 180;
+/** Oceanic flights report their position at every tenth meridian. */
+const MERIDIAN_STEP_DEG = 10;
+
+function roundPosition({ lat, lon }: Position): Position {
+  // Adding zero turns -0 into 0.
+  return { lat: Math.round(lat) + 0, lon: normalizeLongitude(Math.round(lon)) + 0 };
+}
+
+/** The latitude at which the great circle through `from` and `to` crosses the meridian `lon`. */
+function computeCrossingLat(from: Position, to: Position, lon: number): number {
+  const sin = (degrees: number): number => Math.sin(degrees * RADIANS_PER_DEGREE);
+  const tan = (degrees: number): number => Math.tan(degrees * RADIANS_PER_DEGREE);
+  const weightedSum = tan(from.lat) * sin(to.lon - lon) + tan(to.lat) * sin(lon - from.lon);
+  return Math.atan(weightedSum / sin(to.lon - from.lon)) / RADIANS_PER_DEGREE;
+}
+
+function listMeridianCrossings(from: Position, to: Position): Position[] {
+  const spanDeg = normalizeLongitude(to.lon - from.lon);
+  const stepDeg = spanDeg < 0 ? -MERIDIAN_STEP_DEG : MERIDIAN_STEP_DEG;
+  const firstLon = (Math.floor(from.lon / stepDeg) + 1) * stepDeg;
+  const crossings: Position[] = [];
+  for (let lon = firstLon; Math.abs(lon - from.lon) < Math.abs(spanDeg); lon += stepDeg) {
+    const crossing = roundPosition({ lat: computeCrossingLat(from, to, lon), lon });
+    const isWellSpaced = [crossings.at(-1) ?? from, to].every(
+      (other) => computeDistanceNm(crossing, other) >= MIN_COORDINATE_SPACING_NM,
+    );
+    if (isWellSpaced) crossings.push(crossing);
+  }
+  return crossings;
+}
+
+function listEvenDivisions(from: Position, to: Position): Position[] {
+  const distanceNm = computeDistanceNm(from, to);
+  if (distanceNm <= MAX_DIRECT_LEG_NM) return [];
+  return divideGreatCircle(from, to, Math.ceil(distanceNm / MAX_UNROUNDED_LEG_NM)).map(
+    roundPosition,
+  );
+}
+
+/** Meridian crossings, and even divisions where a north-south leg crosses too few meridians. */
+function listIntermediatePositions(from: Position, to: Position): Position[] {
+  return listLegs([from, ...listMeridianCrossings(from, to), to])
+    .flatMap(([start, end]) => [start, ...listEvenDivisions(start, end)])
+    .slice(1);
+}
+
+/** Adds whole-degree coordinate points so that no direct leg exceeds 700 nm. */
+export function splitLongDirectLegs(route: RoutePoint[]): RoutePoint[] {
+  return route.flatMap((point, index) => {
+    const previous = route[index - 1];
+    if (!previous || point.via || computeDistanceNm(previous, point) <= MAX_DIRECT_LEG_NM)
+      return point;
+    return [...listIntermediatePositions(previous, point).map(createCoordinatePoint), point];
+  });
+}
+
+/**
+ * Joins `start` and `end` to `waypoints` by direct legs, leaving out a waypoint that such a leg
+ * would hardly move to or from, as with a VOR on the airfield.
+ */
+export function joinEndpoints(
+  start: RoutePoint,
+  waypoints: RoutePoint[],
+  end: RoutePoint,
+): RoutePoint[] {
+  const route = [createDirectPoint(start)];
+  let isPreviousOmitted = false;
+  for (const waypoint of waypoints) {
+    const point: RoutePoint = isPreviousOmitted ? createDirectPoint(waypoint) : waypoint;
+    isPreviousOmitted = !point.via && computeDistanceNm(route.at(-1)!, point) < MIN_DIRECT_LEG_NM;
+    if (!isPreviousOmitted) route.push(point);
+  }
+
+  const last = route.at(-1)!;
+  if (route.length === 1 || computeDistanceNm(last, end) >= MIN_DIRECT_LEG_NM) {
+    return [...route, createDirectPoint(end)];
+  }
+  const { via, band } = last.ident === end.ident ? last : createDirectPoint(end);
+  return [...route.slice(0, -1), { ...end, via, band }];
+}

@@ -47,9 +47,16 @@ function computeLegOffset(leg: Leg, aircraft: AircraftState): LegOffset {
   return { alongTrackNm, distanceNm, costNm };
 }
 
-export function findNearestLegIndex(legs: readonly Leg[], aircraft: AircraftState): number {
+function findNearestLegIndex(legs: readonly Leg[], aircraft: AircraftState): number {
   const costsNm = legs.map((leg) => computeLegOffset(leg, aircraft).costNm);
   return costsNm.indexOf(Math.min(...costsNm));
+}
+
+/** For the first sample, or the first after a teleport. */
+export function selectInitialLegIndex(legs: readonly Leg[], aircraft: AircraftState): number {
+  // The heading at a gate or on a runway says nothing about the leg.
+  const isAtDeparture = legs[0] && computeDistanceNm(legs[0].from, aircraft) <= ON_LEG_NM;
+  return isAtDeparture ? 0 : findNearestLegIndex(legs, aircraft);
 }
 
 /** A waypoint is passed abeam, or earlier when the aircraft cuts the corner onto the next leg. */

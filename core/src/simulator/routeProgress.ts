@@ -1,6 +1,6 @@
 import { computeDistanceNm, computeTrueCourseDeg, listLegs, type Position } from '../geo/index.ts';
 import { MINUTES_PER_HOUR } from '../units/index.ts';
-import { findNearestLegIndex, selectActiveLegIndex, type Leg } from './activeLeg.ts';
+import { selectActiveLegIndex, selectInitialLegIndex, type Leg } from './activeLeg.ts';
 import type { SimSample } from './sample.ts';
 import { isTeleport } from './teleport.ts';
 
@@ -57,7 +57,7 @@ export function computeRouteProgress(
   const legIndex =
     previous && !isTeleport(previous.sample, sample)
       ? selectActiveLegIndex(legs, previous.legIndex, sample)
-      : findNearestLegIndex(legs, sample);
+      : selectInitialLegIndex(legs, sample);
   const leg = legs[legIndex];
   if (!leg) return null;
 

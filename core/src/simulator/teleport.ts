@@ -11,7 +11,7 @@ const TOLERANCE_NM = 0.25;
 
 /** True when the aircraft cannot have flown straight from `previous` to `sample`. */
 export function isTeleport(previous: SimSample, sample: SimSample): boolean {
-  const gapS = Math.abs(sample.ts.getTime() - previous.ts.getTime()) / 1000;
+  const gapS = Math.max(0, sample.ts.getTime() - previous.ts.getTime()) / 1000;
   const flightTimeS = Math.min(gapS, MAX_SAMPLE_GAP_S) + MAX_SIMULATION_RATE;
   // The lower speed, so that a flight left in cruise does not connect to the next one's gate.
   const rangeNm = (Math.min(previous.gsKt, sample.gsKt) * flightTimeS) / secondsInHour;

@@ -1,3 +1,5 @@
+import { fileURLToPath } from 'node:url';
+
 import { defineConfig } from 'vitest/config';
 
 const TEST_TIMEOUT_MS = 60_000;
@@ -11,6 +13,7 @@ export default defineConfig({
   test: {
     projects: [
       {
+        resolve: { alias: { '@': fileURLToPath(new URL('mobile/src', import.meta.url)) } },
         test: {
           ...sharedOptions,
           name: 'unit',

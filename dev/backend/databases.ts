@@ -23,7 +23,7 @@ function replaceDatabaseName(databaseUrl: string, name: string): string {
   return url.href;
 }
 
-async function executeStatement(databaseUrl: string, statement: string): Promise<void> {
+export async function executeStatement(databaseUrl: string, statement: string): Promise<void> {
   const client = new Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,

@@ -20,6 +20,8 @@ const MAX_CACHED_AIRPORT_COUNT = 20_000;
 const FRESH_MS = 3 * 60_000;
 /** While the feed fails, a report is served for this long. The app shows its age. */
 const STALE_IF_ERROR_MS = 60 * 60_000;
+/** Longer than a wait for the next batch, and shorter than the app's request timeout. */
+const FALLBACK_TIMEOUT_MS = 4_000;
 
 export interface AirportWeatherCache {
   getWeather(icao: string): Promise<AirportWeather>;
@@ -53,6 +55,14 @@ export function createAirportWeatherCache(
     return weather;
   }
 
+  /** After a timeout the fetch carries on, and fills the cache for the next request. */
+  function fetchWeatherWithFallback(fallback: AirportWeather): Promise<AirportWeather> {
+    return new Promise((resolve) => {
+      setTimeout(resolve, FALLBACK_TIMEOUT_MS, fallback).unref();
+      fetchWeather(fallback.icao).then(resolve, () => resolve(fallback));
+    });
+  }
+
   function findCachedWeather(icao: string, maxAgeMs: number): AirportWeather | null {
     const entry = entries.get(icao);
     const isUsable = entry && Math.abs(clock.now().getTime() - entry.fetchedAtMs) < maxAgeMs;
@@ -61,13 +71,10 @@ export function createAirportWeatherCache(
 
   return {
     async getWeather(icao) {
-      try {
-        return findCachedWeather(icao, FRESH_MS) ?? (await fetchWeather(icao));
-      } catch (error) {
-        const staleWeather = findCachedWeather(icao, STALE_IF_ERROR_MS);
-        if (staleWeather) return staleWeather;
-        throw error;
-      }
+      const freshWeather = findCachedWeather(icao, FRESH_MS);
+      if (freshWeather) return freshWeather;
+      const staleWeather = findCachedWeather(icao, STALE_IF_ERROR_MS);
+      return staleWeather ? fetchWeatherWithFallback(staleWeather) : fetchWeather(icao);
     },
   };
 }

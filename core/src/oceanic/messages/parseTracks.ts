@@ -20,7 +20,7 @@ import { parsePacificMessages } from './pacificMessages.ts';
 /** 1 MB. A day's messages for both oceans are under 50 kB. */
 export const MAX_TRACK_TEXT_LENGTH = 1024 * 1024;
 /** A day has about 40 tracks. */
-const MAX_TRACK_COUNT = 500;
+export const MAX_TRACK_COUNT = 200;
 
 /** A feed answered with something other than its tracks. It never means "no tracks today". */
 export class TrackFeedError extends Error {

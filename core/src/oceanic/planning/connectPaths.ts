@@ -1,12 +1,6 @@
-import {
-  createDirectPoint,
-  type ConnectionRequest,
-  type RouteFinder,
-  type RoutePoint,
-  type SearchControl,
-} from '../../route/index.ts';
+import { createDirectPoint, type RoutePoint } from '../../route/index.ts';
 import { formatTrackDesignator, type ResolvedTrack, type TrackPoint } from '../track.ts';
-import type { OceanicRequest } from './request.ts';
+import type { ConnectionDirection, ConnectionSearch } from './connectionSearch.ts';
 
 /** A way across the ocean, from its entry point to its exit point. */
 export interface OceanPath {
@@ -21,13 +15,6 @@ export interface OceanRoute extends Omit<OceanPath, 'points'> {
   waypoints: RoutePoint[];
 }
 
-type ConnectionSearch = (points: RoutePoint[], cruiseFt: number) => Promise<RoutePoint[][]>;
-
-interface Endpoint {
-  point: RoutePoint;
-  cruiseFt: number;
-}
-
 function isOpenAt(route: RoutePoint[], cruiseFt: number): boolean {
   return route.every(
     ({ band }) => !band || (band.minAltFt <= cruiseFt && cruiseFt <= band.maxAltFt),
@@ -36,53 +23,38 @@ function isOpenAt(route: RoutePoint[], cruiseFt: number): boolean {
 
 /**
  * Tracks can differ in level, and airways in the levels at which they are open. One search nearly
- * always serves every endpoint; only those whose airways are closed at their level get another.
+ * always serves every path; only those whose airways are closed at their level get another.
  */
-async function connectEndpoints(
-  endpoints: Endpoint[],
-  search: ConnectionSearch,
+async function connectToAirport(
+  paths: OceanPath[],
+  direction: ConnectionDirection,
+  searchConnections: ConnectionSearch,
 ): Promise<RoutePoint[][]> {
-  const routeByEndpoint = new Map<Endpoint, RoutePoint[]>();
-  for (const { cruiseFt } of endpoints) {
-    const pending = endpoints.filter((endpoint) => !routeByEndpoint.has(endpoint));
-    if (!pending.some((endpoint) => endpoint.cruiseFt === cruiseFt)) continue;
-    const routes = await search(
-      pending.map(({ point }) => point),
-      cruiseFt,
+  const routeByPath = new Map<OceanPath, RoutePoint[]>();
+  for (const searchedPath of paths) {
+    if (routeByPath.has(searchedPath)) continue;
+    const pendingPaths = paths.filter((path) => !routeByPath.has(path));
+    const endpoints = pendingPaths.map(({ points }) =>
+      points.at(direction === 'OUTBOUND' ? 0 : -1)!,
     );
-    pending.forEach((endpoint, index) => {
+    const routes = await searchConnections(direction, endpoints, searchedPath.cruiseFt);
+    pendingPaths.forEach((path, index) => {
       const route = routes[index]!;
-      const isUsable = endpoint.cruiseFt === cruiseFt || isOpenAt(route, endpoint.cruiseFt);
-      if (isUsable) routeByEndpoint.set(endpoint, route);
+      if (path.cruiseFt === searchedPath.cruiseFt || isOpenAt(route, path.cruiseFt)) {
+        routeByPath.set(path, route);
+      }
     });
   }
-  return endpoints.map((endpoint) => routeByEndpoint.get(endpoint)!);
+  return paths.map((path) => routeByPath.get(path)!);
 }
 
 /** Routes from the departure airport to each path's entry, and from its exit to the destination. */
 export async function connectPaths(
   paths: OceanPath[],
-  { airports }: Pick<OceanicRequest, 'airports'>,
-  routeFinder: RouteFinder,
-  { signal, onProgress }: SearchControl,
+  searchConnections: ConnectionSearch,
 ): Promise<OceanRoute[]> {
-  const connect = (direction: ConnectionRequest['direction']): Promise<RoutePoint[][]> => {
-    const isOutbound = direction === 'OUTBOUND';
-    const airport = isOutbound ? airports.dep : airports.dest;
-    const endpoints = paths.map(({ points, cruiseFt }) => ({
-      point: createDirectPoint(points.at(isOutbound ? 0 : -1)!),
-      cruiseFt,
-    }));
-    const control: SearchControl = {
-      signal,
-      onProgress: (fraction) => onProgress?.((isOutbound ? fraction : 1 + fraction) / 2),
-    };
-    return connectEndpoints(endpoints, (points, cruiseFt) =>
-      routeFinder.findConnections({ airport, points, direction, cruiseFt }, control),
-    );
-  };
-  const outboundRoutes = await connect('OUTBOUND');
-  const inboundRoutes = await connect('INBOUND');
+  const outboundRoutes = await connectToAirport(paths, 'OUTBOUND', searchConnections);
+  const inboundRoutes = await connectToAirport(paths, 'INBOUND', searchConnections);
 
   return paths.map(({ track, points, cruiseFt }, index) => {
     const via = track && formatTrackDesignator(track);

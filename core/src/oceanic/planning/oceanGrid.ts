@@ -1,65 +1,22 @@
 import { formatIcaoCoordinate, normalizeCourse, type Position } from '../../geo/index.ts';
-import { OCEANIC_GATEWAYS } from '../../navdata/index.ts';
-import type { TrackPoint, TrackSystem } from '../track.ts';
+import type { TrackPoint } from '../track.ts';
 import { intersectMeridian, MID_OCEAN_MERIDIANS, type OceanCrossing } from './crossing.ts';
-
-/** The stretch of a 10° meridian that lies in oceanic airspace. */
-type Meridian = [lon: number, minLat: number, maxLat: number];
-
-interface Ocean {
-  /** From west to east. */
-  meridians: Meridian[];
-  /** How far from the great circle the wind can make it worth flying. */
-  latMarginDeg: number;
-  coastalAreas: string[];
-  /** Gateway areas in mid-ocean, which serve flights to or over their own islands. */
-  islandAreas: string[];
-}
-
-const OCEANS: Record<TrackSystem, Ocean> = {
-  NAT: {
-    meridians: [
-      [-60, 19, 42],
-      [-50, 19, 78],
-      [-40, 22, 78],
-      [-30, 25, 78],
-      [-20, 32, 76],
-      [-10, 62, 74],
-    ],
-    latMarginDeg: 10,
-    coastalAreas: ['gander', 'new-york', 'shanwick', 'santa-maria'],
-    islandAreas: ['reykjavik'],
-  },
-  PACOTS: {
-    meridians: [
-      [140, 20, 30],
-      [150, 20, 37],
-      [160, 18, 46],
-      [170, 18, 51],
-      [180, 18, 58],
-      [-170, 18, 58],
-      [-160, 26, 58],
-      [-150, 24, 57],
-      [-140, 26, 56],
-      [-130, 28, 46],
-    ],
-    latMarginDeg: 18,
-    coastalAreas: ['japan', 'us-west', 'canada-west'],
-    islandAreas: ['alaska', 'hawaii'],
-  },
-};
+import { listBoundaryGateways, OCEANS, type Meridian } from './oceans.ts';
 
 /** A gateway joins the first meridian that lies between these distances from it. */
 const MIN_GATEWAY_GAP_DEG = 1;
 const MAX_GATEWAY_GAP_DEG = 12.5;
 /** A gateway further than this from a meridian's oceanic stretch passes beside it. */
 const GATEWAY_LAT_TOLERANCE_DEG = 2;
+/** Keeps a flight that only passes an island on the meridians, instead of leaving them early. */
+const ISLAND_LEG_FACTOR = 1.03;
 
 export interface GridGateway {
   point: TrackPoint;
   /** The index of the column that it joins. */
   columnIndex: number;
-  isIsland: boolean;
+  /** Scales the great-circle time between the gateway and its airport. */
+  airportLegFactor: number;
 }
 
 /** The points from which a route off the tracks is built. */
@@ -95,10 +52,9 @@ export function createOceanGrid(dep: Position, dest: Position, crossing: OceanCr
   });
 
   const grid: OceanGrid = { entries: [], columns, exits: [] };
-  for (const { ident, lat, lon, area } of OCEANIC_GATEWAYS) {
-    const isIsland = ocean.islandAreas.includes(area);
+  for (const { ident, lat, lon, area } of listBoundaryGateways(ocean)) {
     const progressDeg = computeProgressDeg(lon);
-    if (!(isIsland || ocean.coastalAreas.includes(area)) || progressDeg > destinationDeg) continue;
+    if (progressDeg > destinationDeg) continue;
 
     const isEntry = progressDeg < midOceanDeg;
     const joinableMeridians = meridians.filter(([meridianLon, minLat, maxLat]) => {
@@ -111,7 +67,7 @@ export function createOceanGrid(dep: Position, dest: Position, crossing: OceanCr
     grid[isEntry ? 'entries' : 'exits'].push({
       point: { ident, kind: 'FIX', lat, lon },
       columnIndex: meridians.indexOf(meridian),
-      isIsland,
+      airportLegFactor: ocean.islandAreas.includes(area) ? ISLAND_LEG_FACTOR : 1,
     });
   }
   return grid;

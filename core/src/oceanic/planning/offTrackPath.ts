@@ -3,6 +3,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { getAircraft } from '../../aircraft/index.ts';
 import {
   computeDistanceNm,
+  computePathDistanceNm,
   computeTrueCourseDeg,
   offsetPosition,
   type Position,
@@ -10,16 +11,14 @@ import {
 import { computeGroundSpeedKt } from '../../profile/index.ts';
 import { resolveWind } from '../../wind/index.ts';
 import type { TrackPoint } from '../track.ts';
+import type { ConnectionDirection, ConnectionSearch } from './connectionSearch.ts';
 import type { OceanCrossing } from './crossing.ts';
-import { createOceanGrid, type GridGateway } from './oceanGrid.ts';
+import { createOceanGrid, type GridGateway, type OceanGrid } from './oceanGrid.ts';
 import type { OceanicRequest } from './request.ts';
 
 const WIND_SAMPLE_SPACING_NM = 600;
 /** The largest change of latitude over 10° of longitude, as on the steepest published tracks. */
 const MAX_LAT_STEP_DEG = 7;
-/** Weights of the leg between an airport and a gateway. Of gateways in line, the outermost wins. */
-const COASTAL_LEG_WEIGHT = 0.995;
-const ISLAND_LEG_WEIGHT = 1.03;
 
 /** The fastest known way from the departure airport to `point`. */
 interface Arrival {
@@ -68,45 +67,70 @@ function extendFastest(origins: Arrival[], point: TrackPoint, timeLeg: LegTimer)
   );
 }
 
-function getLegWeight({ isIsland }: GridGateway): number {
-  return isIsland ? ISLAND_LEG_WEIGHT : COASTAL_LEG_WEIGHT;
-}
-
 function listPathPoints(arrival: Arrival | null): TrackPoint[] {
   return arrival ? [...listPathPoints(arrival.previous), arrival.point] : [];
 }
 
-/**
- * The least-time path from an entry gateway over the 10° meridians to an exit gateway, by dynamic
- * programming. Null when no gateway lies on the way, as for an airport in mid-ocean.
- */
-export function findOffTrackPath(
+/** The least-time path through `grid`, by dynamic programming from one meridian to the next. */
+function findFastestPath(
+  { entries, columns, exits }: OceanGrid,
   request: OceanicRequest,
-  crossing: OceanCrossing,
 ): TrackPoint[] | null {
   const { dep, dest } = request.airports;
-  const { entries, columns, exits } = createOceanGrid(dep, dest, crossing);
   const timeLeg = createLegTimer(request);
 
   const arrivalsByColumn: Arrival[][] = [];
   columns.forEach((column, columnIndex) => {
     const entryArrivals = entries
       .filter((entry) => entry.columnIndex === columnIndex)
-      .map((entry) => ({
-        point: entry.point,
-        elapsedHours: timeLeg(dep, entry.point, 0) * getLegWeight(entry),
+      .map(({ point, airportLegFactor }) => ({
+        point,
+        elapsedHours: timeLeg(dep, point, 0) * airportLegFactor,
         previous: null,
       }));
     const origins = [...entryArrivals, ...(arrivalsByColumn.at(-1) ?? [])];
     arrivalsByColumn.push(column.flatMap((point) => extendFastest(origins, point, timeLeg)));
   });
 
-  const completePaths = exits.flatMap((exit) =>
-    extendFastest(arrivalsByColumn[exit.columnIndex] ?? [], exit.point, timeLeg).map((arrival) => {
-      const remainingHours = timeLeg(exit.point, dest, arrival.elapsedHours) * getLegWeight(exit);
+  const completePaths = exits.flatMap(({ point, columnIndex, airportLegFactor }) =>
+    extendFastest(arrivalsByColumn[columnIndex] ?? [], point, timeLeg).map((arrival) => {
+      const remainingHours = timeLeg(point, dest, arrival.elapsedHours) * airportLegFactor;
       return { ...arrival, elapsedHours: arrival.elapsedHours + remainingHours };
     }),
   );
   const [fastest] = selectFastest(completePaths);
   return fastest ? listPathPoints(fastest) : null;
+}
+
+/** How much longer `route` is than the great circle between its ends. */
+function computeDetourRatio(route: readonly Position[]): number {
+  const directNm = computeDistanceNm(route[0]!, route.at(-1)!);
+  return directNm > 0 ? computePathDistanceNm(route) / directNm : 1;
+}
+
+/**
+ * The fastest path from an entry gateway over the 10° meridians to an exit gateway. Null when no
+ * gateway lies on the way, as for an airport in mid-ocean.
+ */
+export async function findOffTrackPath(
+  request: OceanicRequest,
+  crossing: OceanCrossing,
+  searchConnections: ConnectionSearch,
+): Promise<TrackPoint[] | null> {
+  async function addAirwayDetours(
+    gateways: GridGateway[],
+    direction: ConnectionDirection,
+  ): Promise<GridGateway[]> {
+    const points = gateways.map(({ point }) => point);
+    const routes = await searchConnections(direction, points, request.cruiseFt);
+    return gateways.map((gateway, index) => ({
+      ...gateway,
+      airportLegFactor: gateway.airportLegFactor * computeDetourRatio(routes[index]!),
+    }));
+  }
+
+  const grid = createOceanGrid(request.airports.dep, request.airports.dest, crossing);
+  const entries = await addAirwayDetours(grid.entries, 'OUTBOUND');
+  const exits = await addAirwayDetours(grid.exits, 'INBOUND');
+  return findFastestPath({ ...grid, entries, exits }, request);
 }

@@ -3,14 +3,18 @@ import { computeFlight, type Flight } from '../../flight/index.ts';
 import type { RouteFinder, SearchControl } from '../../route/index.ts';
 import { computeRouteWinds } from '../../wind/index.ts';
 import type { ResolvedTrack } from '../track.ts';
+import { createConnectionSearch } from './connectionSearch.ts';
 import { connectPaths, type OceanPath, type OceanRoute } from './connectPaths.ts';
-import { findOceanCrossing } from './crossing.ts';
+import { findOceanCrossing, type OceanCrossing } from './crossing.ts';
 import { estimateCrossingTime, findOceanSpan } from './oceanSpan.ts';
 import { findOffTrackPath } from './offTrackPath.ts';
 import type { OceanicRequest } from './request.ts';
 import { findUnsuitableReason, type UnsuitableReason } from './suitability.ts';
 import { selectTrackCruiseFt } from './trackLevel.ts';
 import { getTrackStatus, isInWindow } from './trackWindow.ts';
+
+/** A track that takes this much longer than the route off the tracks serves other traffic. */
+const MAX_RECOMMENDED_TIME_RATIO = 1.08;
 
 /** A whole route, flown from airport to airport. */
 export interface OceanicOption extends OceanRoute {
@@ -25,6 +29,9 @@ export interface TrackOption extends OceanicOption {
 }
 
 export interface TrackRanking {
+  departAt: Date;
+  /** Null when the flight crosses neither ocean. */
+  crossing: OceanCrossing | null;
   /** Every suitable track, the fastest first, whether or not the crossing is in its window. */
   trackOptions: TrackOption[];
   offTrackOption: OceanicOption;
@@ -65,10 +72,11 @@ export async function rankTracks(
   }
 
   const crossing = findOceanCrossing(airports.dep, airports.dest);
-  const offTrackPoints = crossing && findOffTrackPath(request, crossing);
+  const searchConnections = createConnectionSearch(airports, routeFinder, control);
+  const offTrackPoints = crossing && (await findOffTrackPath(request, crossing, searchConnections));
   if (offTrackPoints) paths.push({ track: null, points: offTrackPoints, cruiseFt });
 
-  const routes = await connectPaths(paths, request, routeFinder, control);
+  const routes = await connectPaths(paths, searchConnections);
   if (!offTrackPoints) {
     const airwayRequest = { ...airports, rules: 'IFR', routeType: 'AIRWAY', cruiseFt } as const;
     const waypoints = await routeFinder.findRoute(airwayRequest, control);
@@ -77,6 +85,8 @@ export async function rankTracks(
 
   const options = flyRoutes(routes, request);
   return {
+    departAt: request.departAt,
+    crossing,
     trackOptions: options
       .filter((option): option is TrackOption => option.track !== null)
       .sort((left, right) => left.flight.fuel.eteMin - right.flight.fuel.eteMin),
@@ -90,4 +100,14 @@ export function findFastestTrack({ trackOptions }: TrackRanking, now: Date): Tra
   const isUsable = ({ track, crossingAt }: TrackOption): boolean =>
     isInWindow(track, crossingAt) && getTrackStatus(track, now) !== 'EXPIRED';
   return trackOptions.find(isUsable) ?? null;
+}
+
+/** The fastest track or, when none is usable or near the flight's way, the route off the tracks. */
+export function recommendOption(ranking: TrackRanking, now: Date): OceanicOption {
+  const { offTrackOption } = ranking;
+  const fastestTrack = findFastestTrack(ranking, now);
+  const maxEteMin = offTrackOption.flight.fuel.eteMin * MAX_RECOMMENDED_TIME_RATIO;
+  return fastestTrack && fastestTrack.flight.fuel.eteMin <= maxEteMin
+    ? fastestTrack
+    : offTrackOption;
 }

@@ -1,5 +1,5 @@
 import { aircraftTypeSchema, type AircraftType } from './aircraftType.ts';
-import rows from './catalogue.generated.json';
+import rows from './catalogue.generated.json' with { type: 'json' };
 
 export const AIRCRAFT_TYPES: readonly AircraftType[] = aircraftTypeSchema.array().parse(rows);
 

@@ -1,2 +1,3 @@
 export * from './aircraftType.ts';
 export * from './catalogue.ts';
+export * from './searchAircraft.ts';

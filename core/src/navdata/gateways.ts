@@ -1,5 +1,5 @@
 import type { Position } from '../geo/index.ts';
-import rows from './gateways.generated.json';
+import rows from './gateways.generated.json' with { type: 'json' };
 
 export interface OceanicGateway extends Position {
   ident: string;

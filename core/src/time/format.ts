@@ -23,12 +23,17 @@ export function formatUtcDay(date: DateInput, now: Date): string {
   return RELATIVE_DAY_NAMES[dayOffset] ?? format(date, pattern, { in: utc });
 }
 
+/** "0:42" or "5:08" */
+export function formatHoursAndMinutes(durationMin: number): string {
+  const roundedMin = Math.round(durationMin);
+  const minutes = String(roundedMin % MINUTES_PER_HOUR).padStart(2, '0');
+  return `${Math.floor(roundedMin / MINUTES_PER_HOUR)}:${minutes}`;
+}
+
 /** "42 min" or "5 h 08 min" */
 export function formatDuration(durationMin: number): string {
-  const roundedMin = Math.round(durationMin);
-  const hours = Math.floor(roundedMin / MINUTES_PER_HOUR);
-  const minutes = String(roundedMin % MINUTES_PER_HOUR);
-  return hours === 0 ? `${minutes} min` : `${hours} h ${minutes.padStart(2, '0')} min`;
+  const [hours, minutes] = formatHoursAndMinutes(durationMin).split(':');
+  return hours === '0' ? `${Number(minutes)} min` : `${hours} h ${minutes} min`;
 }
 
 /** "just now", "4 min ago", "3 h ago" or "2 days ago" */

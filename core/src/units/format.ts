@@ -2,7 +2,7 @@ import { FT_PER_FLIGHT_LEVEL } from './constants.ts';
 import { convertAltitude, convertDistance, convertMass, type Units } from './convert.ts';
 
 /** The highest transition altitude in common use; cruise altitudes from here are flight levels. */
-const TRANSITION_ALTITUDE_FT = 18_000;
+export const TRANSITION_ALTITUDE_FT = 18_000;
 
 const integerFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });
 

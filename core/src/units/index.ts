@@ -1,3 +1,4 @@
 export * from './constants.ts';
 export * from './convert.ts';
 export * from './format.ts';
+export * from './parseAltitude.ts';

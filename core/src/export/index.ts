@@ -1,0 +1,2 @@
+export * from './exportPlan.ts';
+export * from './routeText.ts';

@@ -3,6 +3,8 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 
 import { createApp } from '@/app/createApp';
+import { createNavServices } from '@/entities/navigation/model/navServices';
+import { createWorkletSearchThread } from '@/entities/navigation/model/workletSearchThread';
 import { createBackendClient } from '@/shared/api';
 import { systemFileSharing } from '@/shared/device/systemFileSharing';
 import { createMapboxPainter } from '@/shared/map/mapbox/createMapboxPainter';
@@ -13,6 +15,7 @@ const buildSettings: { backendUrl?: string; mapboxToken?: string } =
 
 registerRootComponent(
   createApp({
+    ...createNavServices(createWorkletSearchThread()),
     clock: systemClock,
     backend: createBackendClient(buildSettings.backendUrl),
     userDatabase: createUserDatabase(),

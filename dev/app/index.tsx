@@ -4,11 +4,13 @@ import { systemClock } from '@thirty-west/core/time';
 import { registerRootComponent } from 'expo';
 
 import { createApp } from '@/app/createApp';
+import { createNavServices } from '@/entities/navigation/model/navServices';
 import { createBackendClient } from '@/shared/api';
 import { createUserDatabase } from '@/shared/storage';
 
 import { downloadFileSharing } from './downloadFileSharing';
 import { PreviewFrame } from './PreviewFrame';
+import { createWorkerSearchThread } from './search/createWorkerSearchThread';
 import { injectStorageFault } from './storageFaults';
 
 /** Browser tests name their own server with `?backend=`. */
@@ -16,6 +18,7 @@ const pageParams = new URLSearchParams(location.search);
 const userDatabase = createUserDatabase();
 
 const App = createApp({
+  ...createNavServices(createWorkerSearchThread()),
   clock: systemClock,
   backend: createBackendClient(pageParams.get('backend') ?? process.env.EXPO_PUBLIC_BACKEND_URL),
   userDatabase: { ...userDatabase, execute: injectStorageFault(userDatabase.execute) },

@@ -1,3 +1,4 @@
+import type { NavServices } from '@thirty-west/core/plan';
 import type { Clock } from '@thirty-west/core/time';
 import { createContext, use } from 'react';
 
@@ -7,7 +8,7 @@ import type { HostedMapPainter } from '@/shared/map/mapPainter';
 import type { UserDatabase } from '@/shared/storage';
 
 /** Everything the app talks to. An entry point hands these to `createApp`. */
-export interface AppServices {
+export interface AppServices extends NavServices {
   clock: Clock;
   backend: BackendClient;
   userDatabase: UserDatabase;

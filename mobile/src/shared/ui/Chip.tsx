@@ -47,7 +47,7 @@ interface ChipGroupProps<Value> {
 }
 
 /** A single choice among chips, which wrap when the row is full. */
-export function ChipGroup<Value>({
+export function ChipGroup<const Value>({
   accessibilityLabel,
   options,
   value,

@@ -54,12 +54,7 @@ export function ListRow({
     );
   }
   return (
-    <Touchable
-      accessibilityLabel={hint ? `${title}, ${hint}` : title}
-      className={ROW_CLASSES}
-      onPress={onPress}
-      testID={testID}
-    >
+    <Touchable isLabelledByContent className={ROW_CLASSES} onPress={onPress} testID={testID}>
       {content}
     </Touchable>
   );

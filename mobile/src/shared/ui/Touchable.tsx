@@ -2,9 +2,9 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 
-interface TouchableProps extends PressableProps {
-  accessibilityLabel: string;
-}
+/** A row or card opts to be read by its text, which must then not be hidden behind a label. */
+type TouchableProps = PressableProps &
+  ({ accessibilityLabel: string } | { isLabelledByContent: true });
 
 /** The base of every control: a label for screen readers, a pressed state and a 44 pt target. */
 export function Touchable({

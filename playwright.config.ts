@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { CHROMIUM_LAUNCH_OPTIONS } from './test/support/chromium.ts';
 
 export default defineConfig({
-  globalSetup: './test/support/serveApp.ts',
+  globalSetup: ['./test/support/serveApp.ts', './test/support/serveBackend.ts'],
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

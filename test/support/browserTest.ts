@@ -19,6 +19,11 @@ export const test = baseTest.extend({
 
 export { expect };
 
+/** The `openApp` parameters for the healthy server that all tests share. */
+export function getSharedBackendParams() {
+  return { backend: process.env.SHARED_BACKEND_URL };
+}
+
 /** Opens a fresh install. Without `params.backend` the app has no server. */
 export async function openApp(page: Page, params: Record<string, string> = {}) {
   await page.goto(`${process.env.APP_URL}/?${new URLSearchParams(params)}`);

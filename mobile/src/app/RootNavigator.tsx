@@ -2,7 +2,10 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { AircraftPickerPage } from '@/pages/aircraft-picker';
 import { DataSourcesPage } from '@/pages/data-sources';
+import { PlanEditorPage } from '@/pages/plan-editor';
+import { PlanSummaryPage } from '@/pages/plan-summary';
 import type { StackRoutes } from '@/shared/navigation';
 import { useColors, useIsDarkTheme } from '@/shared/theme';
 
@@ -22,6 +25,9 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={PageErrorBoundary}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="PlanEditor" component={PlanEditorPage} />
+        <Stack.Screen name="AircraftPicker" component={AircraftPickerPage} />
+        <Stack.Screen name="PlanSummary" component={PlanSummaryPage} />
         <Stack.Screen name="DataSources" component={DataSourcesPage} />
       </Stack.Navigator>
     </NavigationContainer>

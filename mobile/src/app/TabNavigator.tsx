@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { PlansPage } from '@/pages/plans';
 import { SettingsPage } from '@/pages/settings';
 import type { TabRoutes } from '@/shared/navigation';
 import { FloatingTabBar, Icon } from '@/shared/ui';
@@ -41,6 +42,7 @@ export function TabNavigator(): ReactElement {
       screenOptions={({ route }) => createTabOptions(route.name)}
       screenLayout={PageErrorBoundary}
     >
+      <Tab.Screen name="Plans" component={PlansPage} />
       <Tab.Screen name="Settings" component={SettingsPage} />
     </Tab.Navigator>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useNavCycle } from '@/entities/navigation';
 import { useSettings, useSettingsUpdate } from '@/entities/settings';
 import { ReserveSettings, UnitSettings, WeatherOpacitySetting } from '@/features/edit-settings';
 import type { TabPageProps } from '@/shared/navigation';
@@ -19,6 +20,7 @@ import {
 export function SettingsPage({ navigation }: TabPageProps<'Settings'>): ReactElement {
   const settings = useSettings();
   const { updateSettings, hasFailed } = useSettingsUpdate();
+  const cycle = useNavCycle();
   const comingSoonBadge = <Badge label="Coming soon" />;
 
   return (
@@ -43,6 +45,7 @@ export function SettingsPage({ navigation }: TabPageProps<'Settings'>): ReactEle
             <ListRow
               icon="library-outline"
               title="Data sources and licences"
+              hint={cycle && `Airways from cycle ${cycle}`}
               hasChevron
               onPress={() => navigation.navigate('DataSources')}
             />

@@ -1,0 +1,3 @@
+export * from './model/useSaveDraft';
+export * from './ui/DiscardChangesGuard';
+export * from './ui/PlanFields';

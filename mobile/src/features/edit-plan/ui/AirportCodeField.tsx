@@ -1,0 +1,72 @@
+import { clsx } from 'clsx';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import {
+  FieldError,
+  selectFieldBorderClass,
+  Text,
+  TextInput,
+  type TextInputProps,
+} from '@/shared/ui';
+
+const MAX_TEXT_LENGTH = 60;
+
+interface AirportCodeFieldProps extends Pick<
+  TextInputProps,
+  'ref' | 'onChangeText' | 'onSubmitEditing'
+> {
+  label: string;
+  value: string;
+  airportName: string | undefined;
+  error: string | null;
+}
+
+export function AirportCodeField({
+  label,
+  value,
+  airportName,
+  error,
+  ...inputProps
+}: AirportCodeFieldProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  const visibleError = value === '' ? null : error;
+
+  return (
+    <View className="flex-1">
+      <View
+        className={clsx(
+          'rounded-control border px-card py-sm',
+          selectFieldBorderClass(!isFocused && visibleError !== null, isFocused),
+        )}
+      >
+        <Text size="hint" color="quiet" className="pt-xxs" aria-hidden>
+          {label}
+        </Text>
+        <TextInput
+          accessibilityLabel={label}
+          value={value}
+          placeholder="ICAO"
+          autoCapitalize="characters"
+          maxLength={MAX_TEXT_LENGTH}
+          selectTextOnFocus
+          className="z-10 -my-sm min-h-target font-bold text-code"
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          {...inputProps}
+        />
+        <Text size="hint" color="quiet" className="pb-xxs" numberOfLines={1}>
+          {airportName ?? 'Code or city'}
+        </Text>
+      </View>
+      {/* Half-typed text is not yet a mistake, so the message is calm until the field is left. */}
+      {isFocused && visibleError ? (
+        <Text size="hint" weight="bold" color="quiet" className="pt-xs">
+          {visibleError}
+        </Text>
+      ) : (
+        <FieldError message={visibleError} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './model/useRouteGeneration';
+export * from './ui/GenerationProgress';
+export * from './ui/RouteSection';

@@ -1,0 +1,2 @@
+export * from './ui/DeletePlanConfirmation';
+export * from './ui/PlanList';

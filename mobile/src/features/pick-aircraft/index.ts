@@ -1,0 +1,3 @@
+export * from './model/aircraftSections';
+export * from './ui/AircraftList';
+export * from './ui/CategoryFilter';

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { computeFlight } from '@thirty-west/core/flight';
+import type { FlightPlan } from '@thirty-west/core/plan';
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { useSettings } from '@/entities/settings';
+import { ExportSheet } from '@/features/export-plan';
+import {
+  FuelSection,
+  NavLogSection,
+  PlanOverview,
+  ProfileSection,
+  RouteTextSection,
+} from '@/features/review-plan';
+import { Button, ScrollContent, StickyActions } from '@/shared/ui';
+
+export function PlanSummaryScreen({ plan }: { plan: FlightPlan }): ReactElement {
+  const navigation = useNavigation();
+  const settings = useSettings();
+  const flight = useMemo(() => computeFlight(plan, settings), [plan, settings]);
+  const [isExporting, setIsExporting] = useState(false);
+  const sectionProps = { plan, flight, settings };
+
+  function openMap(): void {
+    navigation.navigate('Tabs', { screen: 'Map', params: { planId: plan.id } }, { pop: true });
+  }
+
+  return (
+    <>
+      <ScrollContent>
+        <PlanOverview {...sectionProps} />
+        <ProfileSection {...sectionProps} />
+        <FuelSection {...sectionProps} />
+        <RouteTextSection plan={plan} />
+        <NavLogSection {...sectionProps} />
+      </ScrollContent>
+      <StickyActions>
+        <Button variant="secondary" label="Open map" className="flex-1" onPress={openMap} />
+        <Button label="Export" className="flex-1" onPress={() => setIsExporting(true)} />
+      </StickyActions>
+      {isExporting && <ExportSheet plan={plan} onClose={() => setIsExporting(false)} />}
+    </>
+  );
+}

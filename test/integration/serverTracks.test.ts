@@ -1,14 +1,14 @@
 import { publishedTrackSchema, TRACK_UPDATED_AT_HEADERS } from '@thirty-west/core/oceanic';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { useServerSuite, WITHOUT_GFS } from '../support/serverSuite.ts';
+import { setUpServerSuite, WITHOUT_GFS } from '../support/serverSuite.ts';
 import { startTcpProxy } from '../support/tcpProxy.ts';
 
 const START_TIME = '2027-01-08T21:00:00.000Z';
 const LATER_TIME = '2027-01-09T03:00:00.000Z';
 const BOTH_REFUSING = { nat: 'refuse', pacific: 'refuse' };
 
-const suite = useServerSuite(START_TIME);
+const suite = setUpServerSuite(START_TIME);
 beforeEach(suite.clearDatabase);
 
 function startServer(faults = {}, options = {}) {

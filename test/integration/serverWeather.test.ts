@@ -9,7 +9,7 @@ import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { startBackend } from '../../dev/backend/startBackend.ts';
-import { useServerSuite, WITHOUT_GFS } from '../support/serverSuite.ts';
+import { setUpServerSuite, WITHOUT_GFS } from '../support/serverSuite.ts';
 
 const NOW = new Date('2027-01-08T21:10:00Z');
 const HOUR_MS = 3_600_000;
@@ -25,7 +25,7 @@ const ATLANTIC_REQUEST = createWindRequest({
   cruiseFt: 35_000,
 });
 
-const suite = useServerSuite(NOW.toISOString());
+const suite = setUpServerSuite(NOW.toISOString());
 let backend;
 
 beforeAll(async () => {
@@ -179,7 +179,7 @@ describe('200 concurrent clients', () => {
 });
 
 describe('a server with an empty database', () => {
-  const emptySuite = useServerSuite(NOW.toISOString());
+  const emptySuite = setUpServerSuite(NOW.toISOString());
 
   it('responds with 503 until it has read a forecast', async () => {
     await emptySuite.clearDatabase();

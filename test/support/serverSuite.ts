@@ -11,7 +11,7 @@ import { startBackend, type BackendOptions } from '../../dev/backend/startBacken
 export const WITHOUT_GFS = { gfs: 'error' } as const;
 
 /** Gives a test file one database, and a way to start servers on it that stop with their test. */
-export function useServerSuite(startTime: string) {
+export function setUpServerSuite(startTime: string) {
   let database: TemporaryDatabase;
   beforeAll(async () => void (database = await createTemporaryDatabase()));
   afterAll(() => database.drop());

@@ -14,9 +14,16 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        'Thirty West connects to the bridge on your simulator’s computer to show your flight on the map.',
+      NSBonjourServices: ['_thirtywest._tcp'],
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,
+    permissions: ['ACCESS_WIFI_STATE', 'CHANGE_WIFI_MULTICAST_STATE'],
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',
@@ -26,6 +33,8 @@ const config: ExpoConfig = {
   plugins: [
     '@rnmapbox/maps',
     'expo-asset',
+    // The bridge serves plain ws://, and Android cannot limit cleartext to private addresses.
+    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     'expo-font',
     'expo-sqlite',
     [

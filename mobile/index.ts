@@ -6,6 +6,8 @@ import { createApp } from '@/app/createApp';
 import { createNavServices } from '@/entities/navigation/model/navServices';
 import { createWorkletSearchThread } from '@/entities/navigation/model/workletSearchThread';
 import { createBackendClient } from '@/shared/api';
+import { webSocketBridgeClient } from '@/shared/bridge';
+import { zeroconfDiscovery } from '@/shared/bridge/zeroconfDiscovery';
 import { systemFileSharing } from '@/shared/device/systemFileSharing';
 import { createMapboxPainter } from '@/shared/map/mapbox/createMapboxPainter';
 import { createUserDatabase } from '@/shared/storage';
@@ -20,6 +22,8 @@ registerRootComponent(
     backend: createBackendClient(buildSettings.backendUrl),
     userDatabase: createUserDatabase(),
     fileSharing: systemFileSharing,
+    bridgeClient: webSocketBridgeClient,
+    bridgeDiscovery: zeroconfDiscovery,
     HostedMapPainter: createMapboxPainter(buildSettings.mapboxToken),
   }),
 );

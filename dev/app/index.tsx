@@ -6,14 +6,16 @@ import { registerRootComponent } from 'expo';
 import { createApp } from '@/app/createApp';
 import { createNavServices } from '@/entities/navigation/model/navServices';
 import { createBackendClient } from '@/shared/api';
+import { webSocketBridgeClient } from '@/shared/bridge';
 import { createUserDatabase } from '@/shared/storage';
 
 import { downloadFileSharing } from './downloadFileSharing';
 import { PreviewFrame } from './PreviewFrame';
 import { createWorkerSearchThread } from './search/createWorkerSearchThread';
+import { createStandInDiscovery } from './standInDiscovery';
 import { injectStorageFault } from './storageFaults';
 
-/** Browser tests name their own server with `?backend=`. */
+/** Browser tests name their own server with `?backend=`, and the bridge to list with `?discovery=`. */
 const pageParams = new URLSearchParams(location.search);
 const userDatabase = createUserDatabase();
 
@@ -23,6 +25,10 @@ const App = createApp({
   backend: createBackendClient(pageParams.get('backend') ?? process.env.EXPO_PUBLIC_BACKEND_URL),
   userDatabase: { ...userDatabase, execute: injectStorageFault(userDatabase.execute) },
   HostedMapPainter: null,
+  bridgeClient: webSocketBridgeClient,
+  bridgeDiscovery: createStandInDiscovery(
+    pageParams.get('discovery') ?? process.env.EXPO_PUBLIC_BRIDGE_ADDRESS,
+  ),
   fileSharing: { shareFile: injectStorageFault(downloadFileSharing.shareFile) },
 });
 

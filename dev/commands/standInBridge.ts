@@ -12,7 +12,7 @@ const USAGE = 'Type stop, start or quit.';
 
 const bridge = await startStandInBridge(Number(process.argv[2] ?? STAND_IN_PORT));
 let isSending = true;
-playSampleFlight((state) => {
+await playSampleFlight((state) => {
   if (isSending) bridge.sendState(state);
 });
 console.log(`Sending a sample flight on ${formatAddress(bridge.address)}. ${USAGE}`);

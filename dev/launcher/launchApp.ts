@@ -20,6 +20,7 @@ export function launchApp(options: LauncherOptions): ChildProcess {
       // Otherwise Expo downloads React Native DevTools, which a browser build does not use.
       EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_PUBLIC_BACKEND_URL: `http://127.0.0.1:${options['server-port']}`,
+      EXPO_PUBLIC_BRIDGE_ADDRESS: `127.0.0.1:${options['bridge-port']}`,
       EXPO_PUBLIC_LIVE: options.live ? '1' : '0',
     },
   });

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 
 import { launchApp } from './launchApp.ts';
+import { launchBridge } from './launchBridge.ts';
 import { launchServer } from './launchServer.ts';
 import { parseLauncherOptions } from './options.ts';
 
@@ -14,7 +15,7 @@ async function runLauncher(): Promise<void> {
   const appExit = once(app, 'exit');
   for (const event of ['SIGINT', 'SIGTERM', 'exit']) process.once(event, () => app.kill());
 
-  const services = await Promise.all([launchServer(options)]);
+  const services = await Promise.all([launchServer(options), launchBridge(options)]);
   await appExit;
   await Promise.all(services.map((service) => service?.stop()));
   process.exitCode = app.exitCode ?? 0;

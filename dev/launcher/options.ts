@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 
+import { DEFAULT_BRIDGE_PORT } from '@thirty-west/core/simulator';
 import { z } from 'zod';
 
 import { FAULTS, type Fault } from '../feeds/faults.ts';
@@ -11,6 +12,7 @@ const optionsSchema = z.object({
   live: z.boolean().default(false),
   'app-port': port.default(8081),
   'server-port': port.default(8787),
+  'bridge-port': port.default(DEFAULT_BRIDGE_PORT),
   tracks: z.enum(['continuous', 'daily']).optional(),
   /** FEED=FAULT, such as nat=refuse. */
   fault: z
@@ -30,6 +32,7 @@ export function parseLauncherOptions(args: string[]): LauncherOptions {
       live: { type: 'boolean' },
       'app-port': { type: 'string' },
       'server-port': { type: 'string' },
+      'bridge-port': { type: 'string' },
       tracks: { type: 'string' },
       fault: { type: 'string', multiple: true },
     },

@@ -20,7 +20,7 @@ export async function startDevBridge({ port, isLive, log }: DevBridgeOptions): P
   if (isLive) return createBridge(createSimulators({}), options);
 
   const xPlane = await startStandInXPlane();
-  const stopFlight = playSampleFlight(xPlane.sendState);
+  const stopFlight = await playSampleFlight(xPlane.sendState);
   async function stopSimulator(): Promise<void> {
     stopFlight();
     await xPlane.stop();

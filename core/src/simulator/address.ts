@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 export const DEFAULT_BRIDGE_PORT = 8790;
+export const EXAMPLE_BRIDGE_ADDRESS = `192.168.1.20:${DEFAULT_BRIDGE_PORT}`;
 
 export interface NetworkAddress {
   /** A host name or an IP address; IPv6 without brackets. */
@@ -14,7 +15,7 @@ const ADDRESS_PATTERN =
 const HOST_NAME_PATTERN = /^(?![\d.]+$)(?:[\w-]{1,63}\.)*[\w-]{1,63}\.?$/;
 const MAX_ADDRESS_LENGTH = 270;
 
-const FORMAT_MESSAGE = `Enter an address such as 192.168.1.20:${DEFAULT_BRIDGE_PORT}`;
+const FORMAT_MESSAGE = `Enter an address such as ${EXAMPLE_BRIDGE_ADDRESS}`;
 const PORT_MESSAGE = 'The port must be between 1 and 65535';
 
 export const portSchema = z.coerce

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 
 import { PlansPage } from '@/pages/plans';
 import { SettingsPage } from '@/pages/settings';
+import { SimulatorPage } from '@/pages/simulator';
 import type { TabRoutes } from '@/shared/navigation';
 import { FloatingTabBar, Icon } from '@/shared/ui';
 
@@ -43,6 +44,7 @@ export function TabNavigator(): ReactElement {
       screenLayout={PageErrorBoundary}
     >
       <Tab.Screen name="Plans" component={PlansPage} />
+      <Tab.Screen name="Simulator" component={SimulatorPage} />
       <Tab.Screen name="Settings" component={SettingsPage} />
     </Tab.Navigator>
   );

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { SimulatorProvider } from '@/entities/simulator';
 import { ServicesContext, type AppServices } from '@/shared/services';
 import { ThemeScope } from '@/shared/theme';
 
@@ -27,7 +28,9 @@ export function createApp(services: AppServices): () => ReactElement {
               <ThemeScope>
                 <StatusBar style="auto" />
                 <Startup>
-                  <RootNavigator />
+                  <SimulatorProvider>
+                    <RootNavigator />
+                  </SimulatorProvider>
                 </Startup>
               </ThemeScope>
             </QueryClientProvider>

@@ -3,6 +3,7 @@ import type { Clock } from '@thirty-west/core/time';
 import { createContext, use } from 'react';
 
 import type { BackendClient } from '@/shared/api';
+import type { BridgeClient, BridgeDiscovery } from '@/shared/bridge';
 import type { FileSharing } from '@/shared/device/fileSharing';
 import type { HostedMapPainter } from '@/shared/map/mapPainter';
 import type { UserDatabase } from '@/shared/storage';
@@ -13,6 +14,8 @@ export interface AppServices extends NavServices {
   backend: BackendClient;
   userDatabase: UserDatabase;
   fileSharing: FileSharing;
+  bridgeClient: BridgeClient;
+  bridgeDiscovery: BridgeDiscovery;
   /** Null in a build without a map token, which draws the bundled chart instead. */
   HostedMapPainter: HostedMapPainter | null;
 }

@@ -1,0 +1,9 @@
+export { selectConnectionStatus } from './model/connectionStatus';
+export { useBridgeDiscovery } from './model/useBridgeDiscovery';
+export { useRememberedAddress } from './model/useRememberedAddress';
+export { AddressForm } from './ui/AddressForm';
+export { BridgeList } from './ui/BridgeList';
+export { ConnectionCard } from './ui/ConnectionCard';
+export { LiveFigures } from './ui/LiveFigures';
+export { RefusalHelp } from './ui/RefusalHelp';
+export { SetupGuide } from './ui/SetupGuide';

@@ -1,0 +1,3 @@
+export * from './bridgeClient';
+export * from './bridgeDiscovery';
+export * from './webSocketBridgeClient';

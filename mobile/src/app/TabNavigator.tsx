@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { MapPage } from '@/pages/map';
 import { PlansPage } from '@/pages/plans';
 import { SettingsPage } from '@/pages/settings';
 import { SimulatorPage } from '@/pages/simulator';
@@ -44,6 +45,7 @@ export function TabNavigator(): ReactElement {
       screenLayout={PageErrorBoundary}
     >
       <Tab.Screen name="Plans" component={PlansPage} />
+      <Tab.Screen name="Map" component={MapPage} />
       <Tab.Screen name="Simulator" component={SimulatorPage} />
       <Tab.Screen name="Settings" component={SettingsPage} />
     </Tab.Navigator>

@@ -5,6 +5,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { useSettings } from '@/entities/settings';
 import { ExportSheet } from '@/features/export-plan';
+import { InformationPanel, useInformationPanel } from '@/features/information-panel';
 import {
   FuelSection,
   NavLogSection,
@@ -14,11 +15,14 @@ import {
 } from '@/features/review-plan';
 import { Button, ScrollContent, StickyActions } from '@/shared/ui';
 
+import { WeatherSection } from './WeatherSection';
+
 export function PlanSummaryScreen({ plan }: { plan: FlightPlan }): ReactElement {
   const navigation = useNavigation();
   const settings = useSettings();
   const flight = useMemo(() => computeFlight(plan, settings), [plan, settings]);
   const [isExporting, setIsExporting] = useState(false);
+  const panel = useInformationPanel();
   const sectionProps = { plan, flight, settings };
 
   function openMap(): void {
@@ -31,13 +35,18 @@ export function PlanSummaryScreen({ plan }: { plan: FlightPlan }): ReactElement 
         <PlanOverview {...sectionProps} />
         <ProfileSection {...sectionProps} />
         <FuelSection {...sectionProps} />
+        <WeatherSection plan={plan} />
         <RouteTextSection plan={plan} />
-        <NavLogSection {...sectionProps} />
+        <NavLogSection {...sectionProps} onPressPoint={panel.showPoint} />
       </ScrollContent>
       <StickyActions>
         <Button variant="secondary" label="Open map" className="flex-1" onPress={openMap} />
         <Button label="Export" className="flex-1" onPress={() => setIsExporting(true)} />
       </StickyActions>
+      <InformationPanel
+        panel={panel}
+        onOpenCharts={(icao) => navigation.navigate('AirportCharts', { icao })}
+      />
       {isExporting && <ExportSheet plan={plan} onClose={() => setIsExporting(false)} />}
     </>
   );

@@ -1,7 +1,7 @@
 import type { Position } from '@thirty-west/core/geo';
 import type { ComponentType } from 'react';
 
-import type { Camera, Insets, Scene, Viewport } from './model';
+import type { Camera, Scene, Viewport } from './model';
 
 /** Web Mercator image tiles, drawn between the basemap and the scene. */
 export interface RasterOverlay {
@@ -18,8 +18,8 @@ export interface MapPainterProps {
   viewport: Viewport;
   /** The painter moves its camera here whenever this object changes. */
   target: Camera;
-  /** The margins that the screen's controls cover. */
-  insets: Insets;
+  /** The height that the tab bar covers. A painter's credits stand above it, on the right. */
+  bottomInset: number;
   scene: Scene;
   /** Drawn over `scene`. It can change every second without `scene` being drawn again. */
   liveScene: Scene;

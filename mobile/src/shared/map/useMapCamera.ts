@@ -2,11 +2,14 @@ import type { Position } from '@thirty-west/core/geo';
 import { useMemo, useState } from 'react';
 
 import {
+  addOverscan,
   centerCamera,
   computeMinZoom,
+  computeWorldSizePx,
   createMercatorProjection,
   fitCamera,
   getFrameCenter,
+  hasSameZoom,
   isBeyondOverscan,
   isInsideFrame,
   unwrapCamera,
@@ -39,19 +42,24 @@ export interface CameraControls {
   recordCamera(camera: Camera): void;
 }
 
-export interface MapCamera {
+interface MapCamera {
+  camera: Camera;
+  /** The view to build the scene for. Small moves of `camera` leave it unchanged. */
   viewport: Viewport;
   target: Camera;
   controls: CameraControls;
 }
 
-function applyCamera(state: CameraState, camera: Camera): CameraState {
-  const requiresRedraw = camera.zoom !== state.drawn.zoom || isBeyondOverscan(state.drawn, camera);
+function applyCamera(state: CameraState, camera: Camera, size: Size): CameraState {
+  // A scene holds one copy of the world, which at the lowest zooms is narrower than its canvas.
+  const isWholeWorld = computeWorldSizePx(camera.zoom) < addOverscan({ camera, size }).size.width;
+  const requiresRedraw =
+    isWholeWorld || !hasSameZoom(camera, state.drawn) || isBeyondOverscan(state.drawn, camera);
   return { ...state, current: camera, drawn: requiresRedraw ? camera : state.drawn };
 }
 
 export function useMapCamera(size: Size, initialCamera: Camera): MapCamera {
-  const [{ drawn, target }, setState] = useState<CameraState>({
+  const [{ current, drawn, target }, setState] = useState<CameraState>({
     current: initialCamera,
     drawn: initialCamera,
     target: initialCamera,
@@ -61,7 +69,7 @@ export function useMapCamera(size: Size, initialCamera: Camera): MapCamera {
     function moveCamera(getCamera: (current: Camera) => Camera): void {
       setState((state) => {
         const camera = unwrapCamera(getCamera(state.current), state.current);
-        return { ...applyCamera(state, camera), target: camera };
+        return { ...applyCamera(state, camera, size), target: camera };
       });
     }
 
@@ -86,10 +94,10 @@ export function useMapCamera(size: Size, initialCamera: Camera): MapCamera {
         moveCamera((camera) =>
           zoomCamera({ camera, size }, zoomDelta, getFrameCenter({ size, insets })),
         ),
-      recordCamera: (camera) => setState((state) => applyCamera(state, camera)),
+      recordCamera: (camera) => setState((state) => applyCamera(state, camera, size)),
     };
   }, [size]);
 
   const viewport = useMemo(() => ({ camera: drawn, size }), [drawn, size]);
-  return { viewport, target, controls };
+  return { camera: current, viewport, target, controls };
 }

@@ -16,6 +16,7 @@ export * from './IconButton';
 export * from './IconDisc';
 export * from './ListRow';
 export * from './Notice';
+export * from './PassthroughView';
 export * from './ProgressBar';
 export * from './RowGroup';
 export * from './Screen';

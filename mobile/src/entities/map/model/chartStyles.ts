@@ -36,6 +36,12 @@ const SHAPES: Record<PointKind, Shape> = {
   },
 };
 
+/** Nose up. */
+const AIRCRAFT_SHAPE: Shape = {
+  path: 'm0-16c1.8 0 2.8 2.4 2.8 5v5.5l12.7 8.5v4l-12.7-4v6.5l4.2 3.3v3.2l-7-1.8-7 1.8v-3.2l4.2-3.3v-6.5l-12.7 4v-4l12.7-8.5v-5.5c0-2.6 1-5 2.8-5z',
+  radiusPx: 16,
+};
+
 function createSymbolSet(
   setName: string,
   getPaint: (kind: PointKind) => Pick<SymbolStyle, 'fill' | 'stroke' | 'strokeWidthPx'>,
@@ -102,14 +108,37 @@ export const SYMBOLS = {
     stroke: 'accent',
     strokeWidthPx: 2,
   },
+  aircraft: {
+    name: 'aircraft',
+    ...AIRCRAFT_SHAPE,
+    fill: 'text',
+    stroke: 'page',
+    strokeWidthPx: 1.2,
+  },
+  lostAircraft: {
+    name: 'lost-aircraft',
+    ...AIRCRAFT_SHAPE,
+    fill: 'line',
+    stroke: 'quiet',
+    strokeWidthPx: 1.2,
+  },
 } satisfies Record<string, SymbolStyle>;
 
 export const LINE_STYLES = {
   route: { name: 'route', color: 'accent', widthPx: 2.5, opacity: 1, isDashed: false },
   alternate: { name: 'alternate', color: 'accent', widthPx: 1.5, opacity: 0.8, isDashed: true },
   airway: { name: 'airway', color: 'airway', widthPx: 0.7, opacity: 0.4, isDashed: false },
+  faintAirway: { name: 'airway', color: 'airway', widthPx: 0.6, opacity: 0.28, isDashed: false },
   track: { name: 'track', color: 'airway', widthPx: 1.4, opacity: 1, isDashed: false },
   mutedTrack: { name: 'muted-track', color: 'quiet', widthPx: 1.2, opacity: 0.6, isDashed: true },
+  trail: { name: 'trail', color: 'good', widthPx: 2.5, opacity: 0.9, isDashed: false },
+  headingVector: {
+    name: 'heading-vector',
+    color: 'text',
+    widthPx: 1.6,
+    opacity: 1,
+    isDashed: true,
+  },
 } satisfies Record<string, LineStyle>;
 
 export const LABEL_STYLES = {
@@ -117,7 +146,7 @@ export const LABEL_STYLES = {
   routePoint: { color: 'accent', fontSizePx: 11, isBold: true, background: 'halo' },
   routeAirway: { color: 'accent', fontSizePx: 9, isBold: true, background: 'box' },
   airport: { color: 'secondary', fontSizePx: 11, isBold: true, background: 'halo' },
-  smallAirport: { color: 'quiet', fontSizePx: 10, isBold: false, background: 'none' },
+  minorAirport: { color: 'secondary', fontSizePx: 10, isBold: false, background: 'none' },
   vor: { color: 'airway', fontSizePx: 10, isBold: true, background: 'none' },
   ndb: { color: 'good', fontSizePx: 10, isBold: true, background: 'none' },
   fix: { color: 'quiet', fontSizePx: 10, isBold: false, background: 'none' },

@@ -50,7 +50,7 @@ export function placeTrackLabels(
     return (
       placeBeyond(entry, -forwardX) ??
       placeBeyond(exit, forwardX) ??
-      sampleGreatCircles(points).reduce<Label | null>(
+      sampleGreatCircles(points.slice(Math.floor(points.length / 3))).reduce<Label | null>(
         (label, position) => label ?? layout.placeLabelAt(position, { text, style }, 0),
         null,
       )

@@ -76,7 +76,7 @@ function CellRow({
 }
 
 interface NavLogSectionProps extends SummarySectionProps {
-  onPressPoint?: (point: RoutePoint) => void;
+  onPressPoint: (point: RoutePoint) => void;
 }
 
 export function NavLogSection({
@@ -97,7 +97,7 @@ export function NavLogSection({
               key={index}
               isLabelledByContent
               accessibilityHint={ROW_HINT}
-              onPress={() => onPressPoint?.(entry.point)}
+              onPress={() => onPressPoint(entry.point)}
               testID="plan-summary-nav-log-row"
             >
               <CellRow cells={cells} />

@@ -4,7 +4,6 @@ import {
   RasterLayer,
   RasterSource,
   type CameraStop,
-  type MapState,
 } from '@rnmapbox/maps';
 import {
   useEffect,
@@ -18,23 +17,14 @@ import {
 import { SPACING } from '@/shared/theme';
 
 import { CAMERA_MOVE_DURATION_MS, type HostedMapPainter } from '../mapPainter';
-import {
-  computeMinZoom,
-  isBeyondOverscan,
-  MAX_ZOOM,
-  projectToWorld,
-  unprojectFromWorld,
-  unwrapCamera,
-  type Camera,
-} from '../model';
+import { computeMinZoom, MAX_ZOOM, unprojectFromWorld, type Camera } from '../model';
 import { useTargetChange } from '../useTargetChange';
 import { SceneLayers } from './SceneLayers';
+import { useCameraReports } from './useCameraReports';
 
 export const STYLE_LOAD_TIMEOUT_MS = 8_000;
-/** `onMapIdle` also waits for tiles, which on a slow network would hold back the scene. */
-export const CAMERA_DEBOUNCE_MS = 120;
 const LOWEST_SCENE_LAYER_ID = 'scene-dashedLine';
-const LOGO_WIDTH_PX = 88;
+const ATTRIBUTION_WIDTH_PX = 36;
 
 type MapboxViewProps = ComponentProps<HostedMapPainter> & { styleUrl: string };
 
@@ -44,13 +34,12 @@ function createCameraStop(camera: Camera): CameraStop {
 }
 
 export function MapboxView(props: MapboxViewProps): ReactElement {
-  const { styleUrl, viewport, target, insets, scene, liveScene, raster } = props;
-  const { onCameraChange, onDragStart, onPress, onLoadError } = props;
+  const { styleUrl, viewport, target, bottomInset, scene, liveScene, raster } = props;
+  const { onPress, onLoadError } = props;
   const [isStyleLoaded, setIsStyleLoaded] = useState(false);
   const [initialStop] = useState(() => createCameraStop(viewport.camera));
   const cameraRef = useRef<MapboxCamera>(null);
-  const previousZoom = useRef(viewport.camera.zoom);
-  const cameraTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const handleCameraChanged = useCameraReports(props);
 
   const reportTimeout = useEffectEvent(onLoadError);
   useEffect(() => {
@@ -67,17 +56,6 @@ export function MapboxView(props: MapboxViewProps): ReactElement {
     });
   });
 
-  function handleCameraChanged({ properties: { center, zoom }, gestures }: MapState): void {
-    const [lon = 0, lat = 0] = center;
-    const camera = unwrapCamera({ ...projectToWorld({ lat, lon }), zoom }, viewport.camera);
-    if (gestures.isGestureActive && zoom === previousZoom.current) onDragStart();
-    previousZoom.current = zoom;
-    if (gestures.isGestureActive && isBeyondOverscan(viewport.camera, camera))
-      onCameraChange(camera);
-    clearTimeout(cameraTimer.current);
-    cameraTimer.current = setTimeout(() => onCameraChange(camera), CAMERA_DEBOUNCE_MS);
-  }
-
   return (
     <MapView
       testID="map-canvas"
@@ -88,8 +66,8 @@ export function MapboxView(props: MapboxViewProps): ReactElement {
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
-      logoPosition={{ left: SPACING.lg, bottom: insets.bottom }}
-      attributionPosition={{ left: SPACING.lg + LOGO_WIDTH_PX, bottom: insets.bottom }}
+      logoPosition={{ right: SPACING.lg + ATTRIBUTION_WIDTH_PX, bottom: bottomInset }}
+      attributionPosition={{ right: SPACING.lg, bottom: bottomInset }}
       onDidFinishLoadingStyle={() => setIsStyleLoaded(true)}
       // Once the style has loaded, an error is about one tile, and the map carries on without it.
       onMapLoadingError={() => (isStyleLoaded ? raster?.onTileError() : onLoadError())}

@@ -34,11 +34,18 @@ const REDRAW_DISTANCE_PX = 0.8 * OVERSCAN_PX;
 /** Zooming out by more than this shrinks the drawn scene to less than the view. */
 const REDRAW_ZOOM_OUT = 0.5;
 const MAX_ANIMATED_ZOOM_DELTA = 1.5;
+const SNAP_GRID_PX = 128;
+/** A native camera reports back the zoom it was given with a rounding error. */
+const ZOOM_TOLERANCE = 1e-4;
 
 /** The view never shows more than one copy of the world. */
 export function computeMinZoom(size: Size): number {
   'worklet';
   return Math.max(0, computeZoom(size.width));
+}
+
+export function hasSameZoom(first: Camera, second: Camera): boolean {
+  return Math.abs(first.zoom - second.zoom) < ZOOM_TOLERANCE;
 }
 
 export function panCamera(camera: Camera, deltaPx: Point): Camera {
@@ -153,9 +160,14 @@ export function getViewportBounds({ camera, size }: Viewport): Bounds {
   };
 }
 
-export function getViewportBox(viewport: Viewport): BoundingBox {
+/** A box around `viewport`, widened to a grid so that small moves leave it unchanged. */
+export function getSnappedBox(viewport: Viewport): BoundingBox {
+  const cellCount = computeWorldSizePx(Math.round(viewport.camera.zoom)) / SNAP_GRID_PX;
+  const roundDown = (value: number): number => Math.floor(value * cellCount) / cellCount;
+  const roundUp = (value: number): number => Math.ceil(value * cellCount) / cellCount;
   const { minX, minY, maxX, maxY } = getViewportBounds(viewport);
-  const { lat: north, lon: west } = unprojectFromWorld({ x: minX, y: minY });
-  const { lat: south, lon: east } = unprojectFromWorld({ x: maxX, y: maxY });
-  return maxX - minX >= 1 ? { north, south, west: -180, east: 180 } : { north, south, west, east };
+  const { lat: north, lon: west } = unprojectFromWorld({ x: roundDown(minX), y: roundDown(minY) });
+  const { lat: south, lon: east } = unprojectFromWorld({ x: roundUp(maxX), y: roundUp(maxY) });
+  const spansWorld = roundUp(maxX) - roundDown(minX) >= 1;
+  return spansWorld ? { north, south, west: -180, east: 180 } : { north, south, west, east };
 }

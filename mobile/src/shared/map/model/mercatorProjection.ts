@@ -9,10 +9,11 @@ export function createMercatorProjection(viewport: Viewport): Projection {
   const worldSizePx = computeWorldSizePx(camera.zoom);
   const { minX, minY, maxX, maxY } = getViewportBounds(viewport);
 
-  /** Leaves out the segments that lie wholly beyond one edge of the canvas. */
+  /** Leaves out segments beyond the canvas, or more than half the world from its centre. */
   function formatWorldCopy(points: Point[], copyIndex: number): string {
-    const left = minX - copyIndex;
-    const right = maxX - copyIndex;
+    const originX = minX - copyIndex;
+    const left = Math.max(minX, camera.x - 0.5) - copyIndex;
+    const right = Math.min(maxX, camera.x + 0.5) - copyIndex;
     let path = '';
     let isPenDown = false;
     for (let index = 1; index < points.length; index++) {
@@ -24,10 +25,10 @@ export function createMercatorProjection(viewport: Viewport): Projection {
         (from.y >= minY || to.y >= minY) &&
         (from.y <= maxY || to.y <= maxY);
       if (isVisible && !isPenDown) {
-        path += `M${formatPoint((from.x - left) * worldSizePx, (from.y - minY) * worldSizePx)}`;
+        path += `M${formatPoint((from.x - originX) * worldSizePx, (from.y - minY) * worldSizePx)}`;
       }
       if (isVisible) {
-        path += `L${formatPoint((to.x - left) * worldSizePx, (to.y - minY) * worldSizePx)}`;
+        path += `L${formatPoint((to.x - originX) * worldSizePx, (to.y - minY) * worldSizePx)}`;
       }
       isPenDown = isVisible;
     }

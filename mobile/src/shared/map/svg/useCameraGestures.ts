@@ -1,4 +1,4 @@
-import { useMemo, useRef, type WheelEvent } from 'react';
+import { useEffect, useMemo, useRef, type WheelEvent } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import {
   Easing,
@@ -43,12 +43,16 @@ export function useCameraGestures(props: MapPainterProps): CameraGestures {
   const { viewport, target, onCameraChange, onDragStart, onPress } = props;
   const { size } = viewport;
   const liveCamera = useSharedValue(viewport.camera);
-  /** The last camera reported during a gesture; null while no gesture moves the camera. */
-  const reportedCamera = useSharedValue<Camera | null>(null);
+  /** The camera of the scene that is drawn, or that has been requested. */
+  const sceneCamera = useSharedValue(viewport.camera);
+  /** False while the camera moves to `target`, whose scene is already drawn. */
+  const isUserMove = useSharedValue(false);
   const wheelTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
+  useEffect(() => sceneCamera.set(viewport.camera), [sceneCamera, viewport.camera]);
+
   useTargetChange(target, () => {
-    reportedCamera.set(null);
+    isUserMove.set(false);
     liveCamera.set(
       isNearby({ camera: liveCamera.get(), size }, target)
         ? withTiming(target, { duration: CAMERA_MOVE_DURATION_MS, easing })
@@ -59,9 +63,8 @@ export function useCameraGestures(props: MapPainterProps): CameraGestures {
   useAnimatedReaction(
     () => liveCamera.get(),
     (camera) => {
-      const reported = reportedCamera.get();
-      if (!reported || !isBeyondOverscan(reported, camera)) return;
-      reportedCamera.set(camera);
+      if (!isUserMove.get() || !isBeyondOverscan(sceneCamera.get(), camera)) return;
+      sceneCamera.set(camera);
       scheduleOnRN(onCameraChange, camera);
     },
   );
@@ -69,7 +72,7 @@ export function useCameraGestures(props: MapPainterProps): CameraGestures {
   const gesture = useMemo(() => {
     function moveCamera(camera: Camera): void {
       'worklet';
-      if (!reportedCamera.get()) reportedCamera.set(liveCamera.get());
+      isUserMove.set(true);
       liveCamera.set(camera);
     }
 
@@ -122,7 +125,7 @@ export function useCameraGestures(props: MapPainterProps): CameraGestures {
         scheduleOnRN(reportPress, liveCamera.get(), { x, y });
       });
     return Gesture.Race(Gesture.Simultaneous(pan, pinch), Gesture.Exclusive(doubleTap, tap));
-  }, [size, liveCamera, reportedCamera, onCameraChange, onDragStart, onPress]);
+  }, [size, liveCamera, isUserMove, onCameraChange, onDragStart, onPress]);
 
   function onWheel({ nativeEvent: { deltaY, offsetX, offsetY } }: WheelEvent): void {
     const zoomDelta = -deltaY / WHEEL_PX_PER_ZOOM_LEVEL;

@@ -1,0 +1,3 @@
+export { WEATHER_OFFLINE_MESSAGE } from './model/messages';
+export { useAirportWeather } from './model/useAirportWeather';
+export { AirportWeatherCard } from './ui/AirportWeatherCard';

@@ -1,0 +1,1 @@
+export const WEATHER_OFFLINE_MESSAGE = 'Weather unavailable offline';

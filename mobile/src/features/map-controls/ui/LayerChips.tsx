@@ -1,0 +1,54 @@
+import { WEATHER_LAYERS, type WeatherLayer } from '@thirty-west/core/weather';
+import { memo, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+import { Chip } from '@/shared/ui';
+
+import type { MapLayers } from '../model/mapLayers';
+
+const WEATHER_LAYER_NAMES: Record<WeatherLayer, string> = {
+  precipitation: 'Precipitation',
+  wind: 'Wind',
+  clouds: 'Clouds',
+};
+
+interface LayerChipsProps {
+  layers: MapLayers;
+  onChange: (layers: MapLayers) => void;
+}
+
+/** Each chip toggles its layer. At most one weather layer is on. */
+export const LayerChips = memo(function LayerChips({
+  layers,
+  onChange,
+}: LayerChipsProps): ReactElement {
+  const { hasEnroute, hasTracks, weatherLayer } = layers;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerClassName="gap-sm px-lg"
+    >
+      <Chip
+        label="Enroute"
+        isSelected={hasEnroute}
+        onPress={() => onChange({ ...layers, hasEnroute: !hasEnroute })}
+      />
+      {WEATHER_LAYERS.map((layer) => (
+        <Chip
+          key={layer}
+          label={WEATHER_LAYER_NAMES[layer]}
+          isSelected={layer === weatherLayer}
+          onPress={() =>
+            onChange({ ...layers, weatherLayer: layer === weatherLayer ? null : layer })
+          }
+        />
+      ))}
+      <Chip
+        label="Oceanic tracks"
+        isSelected={hasTracks}
+        onPress={() => onChange({ ...layers, hasTracks: !hasTracks })}
+      />
+    </ScrollView>
+  );
+});

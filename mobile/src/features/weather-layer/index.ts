@@ -1,0 +1,2 @@
+export { useWeatherLayer } from './model/useWeatherLayer';
+export { WeatherLegend } from './ui/WeatherLegend';

@@ -1,0 +1,125 @@
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import type { Position } from '@thirty-west/core/geo';
+import { useState, type ReactElement } from 'react';
+
+import { findPointAt, selectChartDetail, type MapPoint } from '@/entities/map';
+import { InformationPanel, useInformationPanel } from '@/features/information-panel';
+import {
+  AirwayLayerButton,
+  DEFAULT_MAP_LAYERS,
+  LayerChips,
+  PlanPill,
+  ScaleBar,
+} from '@/features/map-controls';
+import { MapSearch } from '@/features/map-search';
+import { useWeatherLayer, WeatherLegend } from '@/features/weather-layer';
+import { MapCanvas, useMapCamera } from '@/shared/map';
+import { EMPTY_SCENE, projectToWorld, unprojectFromWorld, type Size } from '@/shared/map/model';
+import { SPACING } from '@/shared/theme';
+import { Badge, IconButton } from '@/shared/ui';
+
+import { MapOverlay } from './MapOverlay';
+import { useMapInsets } from './useMapInsets';
+import { useMapScene } from './useMapScene';
+import { usePlanFit } from './usePlanFit';
+import type { ShownPlan } from './useShownPlan';
+
+const INITIAL_CAMERA = { ...projectToWorld({ lat: 36, lon: -33 }), zoom: 1.25 };
+/** Close enough for fixes, airway names and frequencies. */
+const SEARCH_RESULT_ZOOM = 7;
+
+export function MapScreen({ size, ...shownPlan }: ShownPlan & { size: Size }): ReactElement {
+  const { plan, onHidePlan } = shownPlan;
+  const navigation = useNavigation();
+  const tabBarHeight = useBottomTabBarHeight();
+  const [layers, setLayers] = useState(DEFAULT_MAP_LAYERS);
+  const panel = useInformationPanel();
+  const weather = useWeatherLayer(layers.weatherLayer);
+
+  const { insets, panelInsets, setHeaderHeight } = useMapInsets(size);
+  const visibleInsets = panel.point ? panelInsets : insets;
+  const { camera, viewport, target, controls } = useMapCamera(size, INITIAL_CAMERA);
+  const fitPlan = usePlanFit(shownPlan, controls, visibleInsets);
+  const scene = useMapScene(viewport, { plan, layers, selectedPoint: panel.point });
+  const hasHiddenAirways =
+    layers.hasEnroute && !selectChartDetail(camera.zoom, layers.airwayLayer).airwayLayer;
+
+  function handleMapPress(position: Position): void {
+    const point = findPointAt(position, scene, viewport);
+    if (!point) return panel.close();
+    panel.showPoint(point);
+    controls.revealPosition(point, panelInsets);
+  }
+
+  function showSearchResult(point: MapPoint): void {
+    panel.showPoint(point);
+    controls.centerOn(point, panelInsets, SEARCH_RESULT_ZOOM);
+  }
+
+  return (
+    <>
+      <MapCanvas
+        viewport={viewport}
+        target={target}
+        bottomInset={tabBarHeight + SPACING.sm}
+        scene={scene}
+        liveScene={EMPTY_SCENE}
+        raster={weather.kind === 'ready' ? weather.raster : null}
+        onCameraChange={controls.recordCamera}
+        onDragStart={() => {}}
+        onPress={handleMapPress}
+      />
+      <MapOverlay
+        isLandscape={size.width > size.height}
+        onHeaderHeightChange={setHeaderHeight}
+        toolbar={
+          <>
+            <MapSearch origin={unprojectFromWorld(camera)} onSelect={showSearchResult} />
+            {plan && (
+              <PlanPill
+                title={`${plan.dep} → ${plan.dest}`}
+                onOpen={() => navigation.navigate('PlanSummary', { planId: plan.id })}
+                onHide={onHidePlan}
+              />
+            )}
+          </>
+        }
+        chips={<LayerChips layers={layers} onChange={setLayers} />}
+        notes={
+          <>
+            {hasHiddenAirways && <Badge tone="overlay" label="Zoom in for airways" />}
+            <WeatherLegend state={weather} />
+            <ScaleBar camera={camera} />
+          </>
+        }
+        buttons={
+          <>
+            {layers.hasEnroute && (
+              <AirwayLayerButton
+                value={layers.airwayLayer}
+                onChange={(airwayLayer) => setLayers({ ...layers, airwayLayer })}
+              />
+            )}
+            {plan && <IconButton label="Show the whole route" icon="scan" onPress={fitPlan} />}
+            <IconButton
+              label="Zoom in"
+              icon="add"
+              onPress={() => controls.zoomBy(1, visibleInsets)}
+            />
+            <IconButton
+              label="Zoom out"
+              icon="remove"
+              onPress={() => controls.zoomBy(-1, visibleInsets)}
+            />
+          </>
+        }
+      />
+      <InformationPanel
+        panel={panel}
+        onStep={(point) => controls.centerOn(point, panelInsets)}
+        onOpenCharts={(icao) => navigation.navigate('AirportCharts', { icao })}
+      />
+    </>
+  );
+}

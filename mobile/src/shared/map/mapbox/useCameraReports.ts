@@ -1,0 +1,39 @@
+import type { MapState } from '@rnmapbox/maps';
+import { useRef } from 'react';
+
+import type { MapPainterProps } from '../mapPainter';
+import { hasSameZoom, isBeyondOverscan, projectToWorld, unwrapCamera, type Camera } from '../model';
+
+/** `onMapIdle` also waits for tiles, which on a slow network would hold back the scene. */
+export const CAMERA_DEBOUNCE_MS = 120;
+
+/** Returns the handler of `onCameraChanged`, which Mapbox calls on every frame of a move. */
+export function useCameraReports({
+  viewport,
+  onCameraChange,
+  onDragStart,
+}: MapPainterProps): (state: MapState) => void {
+  /** The last camera reported since a gesture began; null once the camera rests. */
+  const reportedCamera = useRef<Camera | null>(null);
+  const debounceTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  return ({ properties: { center, zoom }, gestures }) => {
+    const [lon = 0, lat = 0] = center;
+    const camera = unwrapCamera({ ...projectToWorld({ lat, lon }), zoom }, viewport.camera);
+
+    if (gestures.isGestureActive && !reportedCamera.current) {
+      reportedCamera.current = viewport.camera;
+      if (hasSameZoom(camera, viewport.camera)) onDragStart();
+    }
+    if (reportedCamera.current && isBeyondOverscan(reportedCamera.current, camera)) {
+      reportedCamera.current = camera;
+      onCameraChange(camera);
+    }
+
+    clearTimeout(debounceTimer.current);
+    debounceTimer.current = setTimeout(() => {
+      reportedCamera.current = null;
+      onCameraChange(camera);
+    }, CAMERA_DEBOUNCE_MS);
+  };
+}

@@ -4,15 +4,20 @@ import { exportPlan, formatRouteText } from '@thirty-west/core/export';
 import { computeFlight } from '@thirty-west/core/flight';
 import {
   buildFlightPlan,
+  generateRoute,
   lookUpDraft,
   validateDraft,
-  type FlightPlan,
   type NavServices,
   type PlanDraft,
+  type PlanningContext,
+  type RouteProposal,
 } from '@thirty-west/core/plan';
-import { FLIGHT_RULES, ROUTE_TYPES } from '@thirty-west/core/route';
+import { FLIGHT_RULES, ROUTE_TYPES, type RouteType } from '@thirty-west/core/route';
 import { DEFAULT_SETTINGS, EXPORT_TARGETS } from '@thirty-west/core/settings';
 import { z } from 'zod';
+
+import { chooseTrackById } from './chooseTrackById.ts';
+import { readTrackFile } from './readTrackFile.ts';
 
 const keywordSchema = z.string().trim().toUpperCase();
 
@@ -26,12 +31,23 @@ const planRequestSchema = z.strictObject({
   alternate: z.string().nullish(),
   now: z.iso.datetime().optional(),
   departAt: z.iso.datetime().optional(),
+  trackFile: z.string().optional(),
+  track: z.coerce.string().pipe(keywordSchema).optional(),
 });
 type PlanRequest = z.infer<typeof planRequestSchema>;
+
+function selectRouteType({ routeType, rules, trackFile }: PlanRequest): RouteType {
+  if (routeType) return routeType;
+  if (trackFile) return 'OCEANIC';
+  return rules === 'VFR' ? 'DIRECT' : 'AIRWAY';
+}
 
 function parseRequest(requestJson: string): PlanRequest {
   const { data, error } = planRequestSchema.safeParse(JSON.parse(requestJson));
   if (error) throw new Error(z.prettifyError(error));
+  if (data.track && (!data.trackFile || selectRouteType(data) !== 'OCEANIC')) {
+    throw new Error('track requires trackFile and the routeType OCEANIC');
+  }
   return data;
 }
 
@@ -41,16 +57,20 @@ function createDraft(request: PlanRequest): PlanDraft {
     destText: request.dest,
     alternateText: request.alternate ?? '',
     rules: request.rules,
-    routeType: request.routeType ?? (request.rules === 'VFR' ? 'DIRECT' : 'AIRWAY'),
+    routeType: selectRouteType(request),
     aircraftId: request.aircraft,
     manualCruiseFt: request.cruiseFt ?? null,
     manualDepartAt: request.departAt ?? null,
+    chosenTrack: null,
     route: null,
   };
 }
 
-async function planFlight(request: PlanRequest, services: NavServices): Promise<FlightPlan> {
-  const now = request.now ? new Date(request.now) : new Date();
+async function proposeRoute(
+  request: PlanRequest,
+  services: NavServices,
+  now: Date,
+): Promise<RouteProposal> {
   const draft = createDraft(request);
   const { inputs, errors } = validateDraft(
     draft,
@@ -58,9 +78,16 @@ async function planFlight(request: PlanRequest, services: NavServices): Promise<
     DEFAULT_SETTINGS,
   );
   if (!inputs) throw new Error(Object.values(errors).find((error) => error !== null));
-  const routeType = inputs.routeType === 'DIRECT' ? 'DIRECT' : 'AIRWAY';
-  const points = await services.routeFinder.findRoute({ ...inputs, routeType });
-  return buildFlightPlan({ id: randomUUID() }, inputs, { points, routeType, track: null }, now);
+
+  const { trackFile, track } = request;
+  const context: PlanningContext = {
+    routeFinder: services.routeFinder,
+    reservePolicy: DEFAULT_SETTINGS,
+    now,
+    loadTracks: async () => (trackFile ? (await readTrackFile(trackFile, now)).tracks : []),
+    loadForecast: async () => null,
+  };
+  return track ? chooseTrackById(track, inputs, context) : generateRoute(inputs, null, context);
 }
 
 /** Rejects with the message that the app would show. */
@@ -68,7 +95,10 @@ export async function answerPlanRequest(
   requestJson: string,
   services: NavServices,
 ): Promise<object> {
-  const plan = await planFlight(parseRequest(requestJson), services);
+  const request = parseRequest(requestJson);
+  const now = request.now ? new Date(request.now) : new Date();
+  const { inputs, route, note } = await proposeRoute(request, services, now);
+  const plan = buildFlightPlan({ id: randomUUID() }, inputs, route, now);
   const { profile, fuel } = computeFlight(plan, DEFAULT_SETTINGS);
   const cycle = await services.navDatabase.getCycle();
   return {
@@ -82,6 +112,8 @@ export async function answerPlanRequest(
       via,
     })),
     fuel,
+    ...(plan.trackId && { trackId: plan.trackId }),
+    ...(note && { note }),
     routeText: formatRouteText(plan),
     files: Object.fromEntries(
       EXPORT_TARGETS.map((target) => [target, exportPlan(plan, target, cycle).content]),

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import {
+  createPastedTrack,
   parseTrackText,
   resolveTracks,
   type ResolvedTrack,
@@ -15,7 +16,6 @@ export async function readTrackFile(
   now: Date,
 ): Promise<{ tracks: ResolvedTrack[]; problems: TrackProblem[] }> {
   const { tracks, problems } = parseTrackText(await readFile(path, 'utf8'), now);
-  const provenance = { source: 'PASTED', fetchedAt: now.toISOString() } as const;
-  const pastedTracks = tracks.map((track) => ({ ...track, ...provenance }));
+  const pastedTracks = tracks.map((track) => createPastedTrack(track, now));
   return { tracks: await resolveTracks(pastedTracks, openNavDatabase()), problems };
 }

@@ -3,12 +3,15 @@ import { z } from 'zod';
 import { positionSchema } from '../geo/index.ts';
 import { NAVPOINT_KINDS } from '../navdata/index.ts';
 
+export const TRACK_SYSTEMS = ['NAT', 'PACOTS'] as const;
+export const TRACK_DIRECTIONS = ['EAST', 'WEST'] as const;
+
 /** A track as its message gives it; the element type of `GET /tracks`. */
 export const publishedTrackSchema = z.object({
   /** The letter or number. It is reused daily, so it is not a key on its own. */
   id: z.string(),
-  system: z.enum(['NAT', 'PACOTS']),
-  direction: z.enum(['EAST', 'WEST']),
+  system: z.enum(TRACK_SYSTEMS),
+  direction: z.enum(TRACK_DIRECTIONS),
   /** In flying order, spelled as in the message. */
   fixes: z.array(z.string()),
   validFrom: z.iso.datetime(),
@@ -52,6 +55,11 @@ export type ValidityWindow = Pick<PublishedTrack, 'validFrom' | 'validTo'>;
 /** Unique among published tracks: two days' issues of one identifier can coexist. */
 export function getTrackKey({ system, id, validFrom }: PublishedTrack): string {
   return `${system}-${id}-${validFrom}`;
+}
+
+/** Also tells a pasted track from the feed's, since an event may reuse a letter and its window. */
+export function getSourcedTrackKey(track: OceanicTrack): string {
+  return `${track.source}-${getTrackKey(track)}`;
 }
 
 /** "NAT V" or "PACOTS 2" */

@@ -1,4 +1,5 @@
 import { computeDistanceNm, listLegs } from '../geo/index.ts';
+import { detachTrack, findTrackSpan } from '../oceanic/index.ts';
 import { createDirectPoint, type RoutePoint } from '../route/index.ts';
 import type { DraftRoute } from './planDraft.ts';
 
@@ -7,16 +8,18 @@ export const MAX_WAYPOINT_COUNT = 1000;
 
 /**
  * Gives `route` a new list of points, in which the points that stay are the same objects.
- * A point that is now reached from a different point no longer claims its airway.
+ * A point that is now reached from a different point no longer claims its airway, and a
+ * route that no longer holds its whole track becomes a plain route.
  */
 export function replaceRoutePoints(route: DraftRoute, points: readonly RoutePoint[]): DraftRoute {
   const previousByPoint = new Map(listLegs(route.points).map(([from, to]) => [to, from]));
-  return {
-    ...route,
-    points: points.map((point, index) =>
-      previousByPoint.get(point) === points[index - 1] ? point : createDirectPoint(point),
-    ),
-  };
+  const newPoints = points.map((point, index) =>
+    previousByPoint.get(point) === points[index - 1] ? point : createDirectPoint(point),
+  );
+  const { track } = route;
+  return track && !findTrackSpan(newPoints, track)
+    ? { ...route, points: detachTrack(newPoints, track), track: null }
+    : { ...route, points: newPoints };
 }
 
 export interface Insertion {

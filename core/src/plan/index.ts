@@ -1,9 +1,13 @@
 export * from './buildFlightPlan.ts';
 export * from './checkRoute.ts';
+export * from './checkTrack.ts';
 export * from './draftLookup.ts';
 export * from './editRoute.ts';
 export * from './flightPlan.ts';
+export * from './generateRoute.ts';
+export { proposeOceanicRoute, rankTracksForPlan } from './oceanicRoute.ts';
 export * from './planDraft.ts';
+export * from './planningContext.ts';
 export * from './suggestAlternates.ts';
 export * from './suggestWaypoints.ts';
 export * from './validateDraft.ts';

@@ -21,6 +21,8 @@ export interface PlanDraft {
   manualCruiseFt: number | null;
   /** ISO 8601; null means the time of planning. */
   manualDepartAt: string | null;
+  /** The pilot's own choice, which a generated oceanic route keeps while it suits the flight. */
+  chosenTrack: ResolvedTrack | null;
   /** May belong to other airports than the texts name. Read it with `getDraftRoute`. */
   route: DraftRoute | null;
 }
@@ -34,6 +36,7 @@ export const EMPTY_DRAFT: PlanDraft = {
   aircraftId: null,
   manualCruiseFt: null,
   manualDepartAt: null,
+  chosenTrack: null,
   route: null,
 };
 
@@ -62,6 +65,7 @@ export function createDraftFromPlan(plan: FlightPlan): PlanDraft {
     aircraftId: plan.aircraftId,
     manualCruiseFt: plan.isCruiseManual ? plan.cruiseFt : null,
     manualDepartAt: plan.isDepartureManual ? plan.departAt : null,
+    chosenTrack: plan.track,
     route: { points: plan.waypoints, routeType: plan.routeType, track: plan.track },
   };
 }

@@ -1,10 +1,10 @@
 import type { Flight } from '../../flight/index.ts';
 import { formatUtcTime } from '../../time/index.ts';
-import { formatFlightLevel } from '../../units/index.ts';
+import { formatFlightLevel, FT_PER_FLIGHT_LEVEL } from '../../units/index.ts';
 import { formatTrackName, type ResolvedTrack } from '../track.ts';
 import { estimateWaypointTime, findOceanSpan } from './oceanSpan.ts';
 
-export interface ClearancePlan {
+interface ClearancePlan {
   track: ResolvedTrack | null;
   cruiseFt: number;
   departAt: string;
@@ -27,6 +27,12 @@ export interface OceanicClearance {
   mach: number | null;
   trueAirspeedKt: number;
   cruiseFt: number;
+  requiresPbcs: boolean;
+}
+
+function requiresPbcs({ track, cruiseFt }: ClearancePlan): boolean {
+  const level = cruiseFt / FT_PER_FLIGHT_LEVEL;
+  return track?.pbcs ? level >= track.pbcs.minLevel && level <= track.pbcs.maxLevel : false;
 }
 
 /** Null when the flight crosses neither ocean. */
@@ -48,6 +54,7 @@ export function createOceanicClearance(
     mach: flight.aircraft.cruiseMach,
     trueAirspeedKt: flight.aircraft.cruiseKtas,
     cruiseFt: plan.cruiseFt,
+    requiresPbcs: requiresPbcs(plan),
   };
 }
 

@@ -5,7 +5,7 @@ import {
   RADIANS_PER_DEGREE,
   type Position,
 } from '../../geo/index.ts';
-import type { TrackDirection, TrackSystem } from '../track.ts';
+import { TRACK_SYSTEMS, type TrackDirection, type TrackSystem } from '../track.ts';
 
 /** A flight crosses an ocean when its great circle meets this stretch of meridian. */
 export const MID_OCEAN_MERIDIANS = {
@@ -43,7 +43,7 @@ export function measureToMeridianNm(route: readonly Position[], lon: number): nu
 
 /** Null unless the flight crosses the North Atlantic or the North Pacific. */
 export function findOceanCrossing(dep: Position, dest: Position): OceanCrossing | null {
-  const system = (['NAT', 'PACOTS'] as const).find((candidate) => {
+  const system = TRACK_SYSTEMS.find((candidate) => {
     const { lon, minLat, maxLat } = MID_OCEAN_MERIDIANS[candidate];
     const intersection = intersectMeridian(dep, dest, lon);
     return intersection && intersection.lat >= minLat && intersection.lat <= maxLat;

@@ -17,16 +17,15 @@ import { getTrackStatus, isInWindow } from './trackWindow.ts';
 const MAX_RECOMMENDED_TIME_RATIO = 1.08;
 
 /** A whole route, flown from airport to airport. */
-export interface OceanicOption extends OceanRoute {
+interface FlownOption extends OceanRoute {
   flight: Flight;
   /** Null when the flight crosses neither ocean. */
   crossingAt: Date | null;
 }
 
-export interface TrackOption extends OceanicOption {
-  track: ResolvedTrack;
-  crossingAt: Date;
-}
+export type TrackOption = FlownOption & { track: ResolvedTrack; crossingAt: Date };
+export type OffTrackOption = FlownOption & { track: null };
+export type OceanicOption = TrackOption | OffTrackOption;
 
 export interface TrackRanking {
   departAt: Date;
@@ -34,11 +33,11 @@ export interface TrackRanking {
   crossing: OceanCrossing | null;
   /** Every suitable track, the fastest first, whether or not the crossing is in its window. */
   trackOptions: TrackOption[];
-  offTrackOption: OceanicOption;
+  offTrackOption: OffTrackOption;
   unsuitableTracks: { track: ResolvedTrack; reason: UnsuitableReason }[];
 }
 
-function flyRoutes(routes: OceanRoute[], request: OceanicRequest): OceanicOption[] {
+function flyRoutes(routes: OceanRoute[], request: OceanicRequest): FlownOption[] {
   const { aircraftId, airports, departAt, forecast, reservePolicy } = request;
   const inputs = routes.map((route) => ({ ...route, aircraftId, airports, winds: null }));
   const windsByRoute = inputs.map(
@@ -90,7 +89,7 @@ export async function rankTracks(
     trackOptions: options
       .filter((option): option is TrackOption => option.track !== null)
       .sort((left, right) => left.flight.fuel.eteMin - right.flight.fuel.eteMin),
-    offTrackOption: options.at(-1)!,
+    offTrackOption: options.find((option): option is OffTrackOption => option.track === null)!,
     unsuitableTracks,
   };
 }

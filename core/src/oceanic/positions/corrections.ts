@@ -12,3 +12,9 @@ export type TrackCorrections = z.infer<typeof trackCorrectionsSchema>;
 export type TypedFix = TrackCorrections['typedFixes'][number];
 
 export const NO_TRACK_CORRECTIONS: TrackCorrections = { typedFixes: [], directAirways: [] };
+
+/** Replaces any position typed earlier for the same ident. */
+export function addTypedFix(corrections: TrackCorrections, fix: TypedFix): TrackCorrections {
+  const otherFixes = corrections.typedFixes.filter(({ ident }) => ident !== fix.ident);
+  return { ...corrections, typedFixes: [...otherFixes, fix] };
+}

@@ -6,6 +6,7 @@ import { AircraftPickerPage } from '@/pages/aircraft-picker';
 import { DataSourcesPage } from '@/pages/data-sources';
 import { PlanEditorPage } from '@/pages/plan-editor';
 import { PlanSummaryPage } from '@/pages/plan-summary';
+import { PlanTracksPage } from '@/pages/tracks';
 import type { StackRoutes } from '@/shared/navigation';
 import { useColors, useIsDarkTheme } from '@/shared/theme';
 
@@ -27,6 +28,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="PlanEditor" component={PlanEditorPage} />
         <Stack.Screen name="AircraftPicker" component={AircraftPickerPage} />
+        <Stack.Screen name="PlanTracks" component={PlanTracksPage} />
         <Stack.Screen name="PlanSummary" component={PlanSummaryPage} />
         <Stack.Screen name="DataSources" component={DataSourcesPage} />
       </Stack.Navigator>

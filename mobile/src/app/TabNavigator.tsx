@@ -8,6 +8,7 @@ import { MapPage } from '@/pages/map';
 import { PlansPage } from '@/pages/plans';
 import { SettingsPage } from '@/pages/settings';
 import { SimulatorPage } from '@/pages/simulator';
+import { TracksPage } from '@/pages/tracks';
 import type { TabRoutes } from '@/shared/navigation';
 import { FloatingTabBar, Icon } from '@/shared/ui';
 
@@ -45,6 +46,7 @@ export function TabNavigator(): ReactElement {
       screenLayout={PageErrorBoundary}
     >
       <Tab.Screen name="Plans" component={PlansPage} />
+      <Tab.Screen name="Tracks" component={TracksPage} />
       <Tab.Screen name="Map" component={MapPage} />
       <Tab.Screen name="Simulator" component={SimulatorPage} />
       <Tab.Screen name="Settings" component={SettingsPage} />

@@ -1,30 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
 import type { MutationStatus } from '@tanstack/react-query';
-import { checkRoute, type DraftRoute, type PlanInputs } from '@thirty-west/core/plan';
+import {
+  checkRoute,
+  generateRoute,
+  type DraftRoute,
+  type RouteProposal,
+} from '@thirty-west/core/plan';
 import { useRef, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
-import { updateDraft, type ValidatedDraft } from '@/entities/plan';
+import {
+  applyRouteEdit,
+  applyRouteProposal,
+  clearPastDeparture,
+  updateDraft,
+  type ValidatedDraft,
+} from '@/entities/plan';
 import { useSettings } from '@/entities/settings';
+import {
+  TrackConflictNotices,
+  TrackField,
+  useCreatePlanningContext,
+} from '@/features/choose-track';
 import { PlanFields } from '@/features/edit-plan';
-import { GenerationProgress, RouteSection, useRouteGeneration } from '@/features/edit-route';
-import { useServices } from '@/shared/services';
+import { RouteSection, useRouteGeneration } from '@/features/edit-route';
+import { useNow } from '@/shared/services';
 import { Button, Notice, StickyActions, useScrollContentProps } from '@/shared/ui';
 
-interface RoutedInputs {
-  inputs: PlanInputs;
-  route: DraftRoute;
-}
+import { EditorStatus } from './EditorStatus';
+import { useDraftForecast } from './useDraftForecast';
 
 interface PlanEditorScreenProps {
   state: ValidatedDraft;
   saveStatus: MutationStatus;
-  onSave: (routedInputs: RoutedInputs) => void;
-}
-
-function setRoute(route: DraftRoute): void {
-  updateDraft({ route });
+  onSave: (routedInputs: Pick<RouteProposal, 'inputs' | 'route'>) => void;
 }
 
 export function PlanEditorScreen({
@@ -34,7 +44,9 @@ export function PlanEditorScreen({
 }: PlanEditorScreenProps): ReactElement {
   const { draft, lookup, errors, inputs, route } = state;
   const navigation = useNavigation();
-  const { routeFinder } = useServices();
+  const now = useNow();
+  const createPlanningContext = useCreatePlanningContext();
+  const forecast = useDraftForecast(route && inputs, now);
   const settings = useSettings();
   const generation = useRouteGeneration(draft);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
@@ -42,24 +54,30 @@ export function PlanEditorScreen({
   const problems = inputs && route ? checkRoute(route, inputs, settings) : [];
   const isBusy = generation.state.kind === 'running' || saveStatus === 'pending';
   const pickAircraft = (): void => navigation.navigate('AircraftPicker');
+  const openTracks = (): void => navigation.navigate('PlanTracks');
 
-  async function generateRoute(): Promise<RoutedInputs | null> {
+  async function proposeRoute(): Promise<RouteProposal | null> {
     if (!inputs) return null;
     Keyboard.dismiss();
-    const routeType = inputs.routeType === 'DIRECT' ? 'DIRECT' : 'AIRWAY';
-    const points = await generation.runSearch((control) =>
-      routeFinder.findRoute({ ...inputs, routeType }, control),
+    const proposal = await generation.runSearch((control) =>
+      generateRoute(inputs, draft.chosenTrack, createPlanningContext(), control),
     );
-    if (!points) return null;
-    const newRoute = { points, routeType: inputs.routeType, track: null };
+    if (!proposal) return null;
     shouldRevealRouteRef.current = route === null;
-    setRoute(newRoute);
-    return { inputs, route: newRoute };
+    applyRouteProposal(proposal);
+    return proposal;
   }
 
   async function savePlan(): Promise<void> {
-    const routedInputs = inputs && route ? { inputs, route } : await generateRoute();
-    if (routedInputs) onSave(routedInputs);
+    if (inputs && route) return onSave({ inputs, route });
+    const proposal = await proposeRoute();
+    // A route that differs from what was asked for is shown before it is saved.
+    if (proposal?.note === null) onSave(proposal);
+  }
+
+  function replanTrack(): void {
+    clearPastDeparture(now);
+    openTracks();
   }
 
   function revealNewRoute(routeOffset: number): void {
@@ -67,28 +85,8 @@ export function PlanEditorScreen({
     shouldRevealRouteRef.current = false;
   }
 
-  function renderStatus(): ReactElement | null {
-    if (generation.state.kind === 'running')
-      return (
-        <GenerationProgress
-          fraction={generation.state.fraction}
-          onCancel={generation.cancelSearch}
-        />
-      );
-    if (generation.state.kind === 'failed')
-      return <Notice tone="danger" message="Couldn’t generate a route. Try again." />;
-    if (saveStatus !== 'error') return null;
-    return (
-      <Notice
-        tone="danger"
-        title="Couldn’t save the plan"
-        message="Your changes are still here. Check that the device has free space, then save again."
-      />
-    );
-  }
-
   const remedies = {
-    GENERATE: { label: 'Generate a new route', onPress: () => void generateRoute() },
+    GENERATE: { label: 'Generate a new route', onPress: () => void proposeRoute() },
     CHANGE_AIRCRAFT: { label: 'Change aircraft', onPress: pickAircraft },
   };
 
@@ -103,13 +101,24 @@ export function PlanEditorScreen({
           onChange={updateDraft}
           onPickAircraft={pickAircraft}
         />
-        <View onLayout={({ nativeEvent }) => revealNewRoute(nativeEvent.layout.y)}>
+        <View
+          className="gap-sm"
+          onLayout={({ nativeEvent }) => revealNewRoute(nativeEvent.layout.y)}
+        >
+          {draft.routeType === 'OCEANIC' && (
+            <TrackField
+              route={route}
+              chosenTrack={draft.chosenTrack}
+              now={now}
+              onPress={openTracks}
+            />
+          )}
           <RouteSection
             route={route}
             inputs={inputs}
             units={settings}
             scrollRef={scrollRef}
-            onChange={setRoute}
+            onChange={applyRouteEdit}
           >
             {problems.map(({ message, remedy }) => (
               <Notice
@@ -120,16 +129,34 @@ export function PlanEditorScreen({
                 testID="plan-editor-route-problem"
               />
             ))}
+            {inputs?.routeType === 'OCEANIC' && route?.track && (
+              <TrackConflictNotices
+                inputs={inputs}
+                points={route.points}
+                track={route.track}
+                forecast={forecast}
+                now={now}
+                onReplan={replanTrack}
+              />
+            )}
           </RouteSection>
         </View>
       </Animated.ScrollView>
-      <StickyActions status={renderStatus()}>
+      <StickyActions
+        status={
+          <EditorStatus
+            generationState={generation.state}
+            saveStatus={saveStatus}
+            onCancelGeneration={generation.cancelSearch}
+          />
+        }
+      >
         <Button
           variant="secondary"
           label="Generate route"
           className="flex-1"
           isDisabled={!inputs || isBusy}
-          onPress={() => void generateRoute()}
+          onPress={() => void proposeRoute()}
         />
         <Button
           label="Save"

@@ -3,9 +3,11 @@ import { computeFlight } from '@thirty-west/core/flight';
 import type { FlightPlan } from '@thirty-west/core/plan';
 import { useMemo, useState, type ReactElement } from 'react';
 
+import { clearPastDeparture, startEditingPlan } from '@/entities/plan';
 import { useSettings } from '@/entities/settings';
 import { ExportSheet } from '@/features/export-plan';
 import { InformationPanel, useInformationPanel } from '@/features/information-panel';
+import { OceanicSection, SavedTrackNotices } from '@/features/review-crossing';
 import {
   FuelSection,
   NavLogSection,
@@ -13,12 +15,14 @@ import {
   ProfileSection,
   RouteTextSection,
 } from '@/features/review-plan';
+import { useServices } from '@/shared/services';
 import { Button, ScrollContent, StickyActions } from '@/shared/ui';
 
 import { WeatherSection } from './WeatherSection';
 
 export function PlanSummaryScreen({ plan }: { plan: FlightPlan }): ReactElement {
   const navigation = useNavigation();
+  const { clock } = useServices();
   const settings = useSettings();
   const flight = useMemo(() => computeFlight(plan, settings), [plan, settings]);
   const [isExporting, setIsExporting] = useState(false);
@@ -29,12 +33,21 @@ export function PlanSummaryScreen({ plan }: { plan: FlightPlan }): ReactElement 
     navigation.navigate('Tabs', { screen: 'Map', params: { planId: plan.id } }, { pop: true });
   }
 
+  function replanTrack(): void {
+    startEditingPlan(plan);
+    clearPastDeparture(clock.now());
+    navigation.navigate('PlanEditor');
+    navigation.navigate('PlanTracks');
+  }
+
   return (
     <>
       <ScrollContent>
         <PlanOverview {...sectionProps} />
+        <SavedTrackNotices plan={plan} onReplan={replanTrack} />
         <ProfileSection {...sectionProps} />
         <FuelSection {...sectionProps} />
+        <OceanicSection plan={plan} flight={flight} />
         <WeatherSection plan={plan} />
         <RouteTextSection plan={plan} />
         <NavLogSection {...sectionProps} onPressPoint={panel.showPoint} />

@@ -9,20 +9,20 @@ import { FormTextField } from './FormTextField';
 import { Sheet } from './Sheet';
 import type { TextFieldProps } from './TextField';
 
-interface ValueSheetProps {
+interface ValueSheetProps<Value> {
   title: string;
   field: Pick<TextFieldProps, 'label' | 'suffix' | 'placeholder' | 'inputMode'>;
   initialText: string;
   /** Parses the text. The message of its first issue is shown below the field. */
-  schema: z.ZodType<number, string>;
-  onSubmit: (value: number) => void;
+  schema: z.ZodType<Value, string>;
+  onSubmit: (value: Value) => void;
   onClose: () => void;
   /** Returns the value to its default. */
   resetAction?: Action;
 }
 
 /** A sheet for typing one value. It closes itself after either button. */
-export function ValueSheet({
+export function ValueSheet<Value>({
   title,
   field,
   initialText,
@@ -31,7 +31,7 @@ export function ValueSheet({
   onClose,
   resetAction,
   children,
-}: PropsWithChildren<ValueSheetProps>): ReactElement {
+}: PropsWithChildren<ValueSheetProps<Value>>): ReactElement {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ text: schema })),
     defaultValues: { text: initialText },

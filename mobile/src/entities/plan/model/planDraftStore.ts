@@ -1,9 +1,13 @@
+import { formatTrackName } from '@thirty-west/core/oceanic';
 import {
   createDraftFromPlan,
   EMPTY_DRAFT,
+  type DraftRoute,
   type FlightPlan,
   type PlanDraft,
+  type RouteProposal,
 } from '@thirty-west/core/plan';
+import { isBefore } from 'date-fns/isBefore';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
@@ -13,6 +17,8 @@ interface PlanDraftState {
   /** Null for a new plan. */
   savedPlan: FlightPlan | null;
   draft: PlanDraft;
+  /** Tells the pilot about a side effect of the last change. The next change clears it. */
+  note: string | null;
 }
 
 /** The plan being edited, shared by the editor and the screens that it opens. */
@@ -20,6 +26,7 @@ export const usePlanDraftStore = create<PlanDraftState>(() => ({
   planId: randomUUID(),
   savedPlan: null,
   draft: EMPTY_DRAFT,
+  note: null,
 }));
 
 export function startNewDraft(values: Partial<PlanDraft> = {}): void {
@@ -27,6 +34,7 @@ export function startNewDraft(values: Partial<PlanDraft> = {}): void {
     planId: randomUUID(),
     savedPlan: null,
     draft: { ...EMPTY_DRAFT, ...values },
+    note: null,
   });
 }
 
@@ -35,11 +43,31 @@ export function startEditingPlan(plan: FlightPlan): void {
     planId: plan.id,
     savedPlan: plan,
     draft: createDraftFromPlan(plan),
+    note: null,
   });
 }
 
-export function updateDraft(changes: Partial<PlanDraft>): void {
-  usePlanDraftStore.setState(({ draft }) => ({ draft: { ...draft, ...changes } }));
+export function updateDraft(changes: Partial<PlanDraft>, note: string | null = null): void {
+  usePlanDraftStore.setState(({ draft }) => ({ draft: { ...draft, ...changes }, note }));
+}
+
+export function applyRouteProposal({ inputs, route, chosenTrack, note }: RouteProposal): void {
+  const manualCruiseFt = inputs.isCruiseManual ? inputs.cruiseFt : null;
+  updateDraft({ route, chosenTrack, manualCruiseFt, manualDepartAt: inputs.manualDepartAt }, note);
+}
+
+export function applyRouteEdit(route: DraftRoute): void {
+  const previousTrack = usePlanDraftStore.getState().draft.route?.track;
+  if (!previousTrack || route.track) return updateDraft({ route });
+  const note = `You changed a point of ${formatTrackName(previousTrack)}, so this is now a plain route, filed point by point.`;
+  updateDraft({ route, chosenTrack: null }, note);
+}
+
+/** A flight that is planned again departs now, unless its departure time is still ahead. */
+export function clearPastDeparture(now: Date): void {
+  const { manualDepartAt } = usePlanDraftStore.getState().draft;
+  if (manualDepartAt !== null && isBefore(manualDepartAt, now))
+    updateDraft({ manualDepartAt: null });
 }
 
 export function hasUnsavedChanges({ draft, savedPlan }: PlanDraftState): boolean {

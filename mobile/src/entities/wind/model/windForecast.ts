@@ -6,12 +6,13 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { getAircraft } from '@thirty-west/core/aircraft';
-import { applyWinds, type FlightPlan } from '@thirty-west/core/plan';
+import { applyWinds, createFlightWindRequest, type FlightPlan } from '@thirty-west/core/plan';
 import {
   computeRouteWinds,
   createWindRequest,
   decodeWindForecast,
   WINDS_PATH,
+  type RouteWinds,
   type WindForecast,
   type WindRequest,
 } from '@thirty-west/core/wind';
@@ -48,23 +49,36 @@ export function useWindForecast(request: WindRequest | null): UseQueryResult<Win
   return useQuery(createForecastQuery(backend, request));
 }
 
+/** Returns a function that resolves to a forecast, or rejects with `BackendError`. */
+export function useFetchWindForecast(): (request: WindRequest) => Promise<WindForecast> {
+  const { backend } = useServices();
+  const queryClient = useQueryClient();
+  return (request) => queryClient.fetchQuery(createForecastQuery(backend, request));
+}
+
 /**
  * Returns a function that gives a plan the forecast wind on each leg. It resolves to null when the
  * forecast does not cover the whole flight, and rejects with `BackendError` when there is none.
  */
 export function useAddForecastWinds(): (plan: FlightPlan) => Promise<FlightPlan | null> {
-  const { backend } = useServices();
-  const queryClient = useQueryClient();
+  const fetchForecast = useFetchWindForecast();
   return async (plan) => {
+    const { waypoints, aircraftId, cruiseFt } = plan;
     const departAt = new Date(plan.departAt);
-    const request = createWindRequest({
-      points: plan.waypoints,
-      departAt,
-      aircraft: getAircraft(plan.aircraftId),
-      cruiseFt: plan.cruiseFt,
-    });
-    const forecast = await queryClient.fetchQuery(createForecastQuery(backend, request));
-    const winds = computeRouteWinds(plan, departAt, forecast);
+    const fetchWinds = async (request: WindRequest): Promise<RouteWinds | null> =>
+      computeRouteWinds(plan, departAt, await fetchForecast(request));
+
+    // The first request is usually cached. A route built by hand can leave its area or hours.
+    const winds =
+      (await fetchWinds(createFlightWindRequest({ ...plan, departAt }))) ??
+      (await fetchWinds(
+        createWindRequest({
+          points: waypoints,
+          departAt,
+          aircraft: getAircraft(aircraftId),
+          cruiseFt,
+        }),
+      ));
     return winds && applyWinds(plan, winds);
   };
 }

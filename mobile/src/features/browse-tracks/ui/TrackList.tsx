@@ -1,0 +1,62 @@
+import { DIRECTION_NAMES, getTrackStatus, type ResolvedTrack } from '@thirty-west/core/oceanic';
+import { useMemo, type ReactElement } from 'react';
+
+import { RouteChart } from '@/entities/map';
+import { createChartTrack, createTrackCardModel, TrackCard } from '@/entities/tracks';
+import { Card, Section } from '@/shared/ui';
+
+import { groupByDirection, type DirectionGroup } from '../model/directionGroups';
+
+const CHART_HEIGHT = 200;
+const NO_ROUTE = [] as const;
+
+interface TrackListProps {
+  tracks: readonly ResolvedTrack[];
+  now: Date;
+  onShowDetails: (trackKey: string) => void;
+}
+
+function DirectionSection({
+  direction,
+  tracks,
+  tmis,
+  now,
+  onShowDetails,
+}: DirectionGroup & TrackListProps): ReactElement {
+  const chartTracks = useMemo(
+    () =>
+      tracks.map((track) =>
+        createChartTrack(track, getTrackStatus(track, now) === 'EXPIRED' ? 'muted' : 'normal'),
+      ),
+    [tracks, now],
+  );
+  const cards = tracks.map((track) => createTrackCardModel(track, now));
+
+  return (
+    <Section
+      title={DIRECTION_NAMES[direction]}
+      note={tmis.length > 0 ? `TMI ${tmis.join(', ')}` : undefined}
+    >
+      <Card padding="none">
+        <RouteChart
+          height={CHART_HEIGHT}
+          route={NO_ROUTE}
+          tracks={chartTracks}
+          onPressTrack={onShowDetails}
+          accessibilityLabel={`Map of the ${DIRECTION_NAMES[direction].toLowerCase()} tracks`}
+        />
+      </Card>
+      {cards.map((card) => (
+        <TrackCard key={card.key} card={card} onShowDetails={onShowDetails} />
+      ))}
+    </Section>
+  );
+}
+
+/** One ocean's tracks: a map and cards for each direction. */
+export function TrackList({ tracks, now, onShowDetails }: TrackListProps): ReactElement[] {
+  const groups = useMemo(() => groupByDirection(tracks, now), [tracks, now]);
+  return groups.map((group) => (
+    <DirectionSection key={group.direction} {...group} now={now} onShowDetails={onShowDetails} />
+  ));
+}

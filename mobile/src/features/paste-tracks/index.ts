@@ -1,0 +1,3 @@
+export * from './ui/PasteResultNotice';
+export * from './ui/PasteTracksSheet';
+export * from './ui/RemovePastedTracksButton';

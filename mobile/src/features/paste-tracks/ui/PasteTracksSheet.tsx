@@ -1,0 +1,52 @@
+import type { ParsedTracks } from '@thirty-west/core/oceanic';
+import type { ReactElement } from 'react';
+
+import { Button, Sheet, Text, TextField } from '@/shared/ui';
+
+import { usePasteTracks } from '../model/usePasteTracks';
+
+const FIELD_STYLE = { height: 168 };
+
+interface PasteTracksSheetProps {
+  onAdded: (result: ParsedTracks) => void;
+  onClose: () => void;
+}
+
+export function PasteTracksSheet({ onAdded, onClose }: PasteTracksSheetProps): ReactElement {
+  const { text, changeText, addTracks, error, isSaving } = usePasteTracks();
+
+  async function submitText(): Promise<void> {
+    const result = await addTracks();
+    if (result) onAdded(result);
+  }
+
+  return (
+    <Sheet
+      title="Paste a track message"
+      onClose={onClose}
+      footer={
+        <Button
+          label="Add tracks"
+          isDisabled={text.trim() === ''}
+          isBusy={isSaving}
+          onPress={() => void submitText()}
+        />
+      }
+    >
+      <Text color="secondary">
+        From a briefing, a NOTAM or an online event. North Atlantic and Pacific messages both work.
+      </Text>
+      <TextField
+        label="Track message"
+        placeholder="Include the lines with its valid times"
+        multiline
+        autoFocus
+        autoCapitalize="characters"
+        style={FIELD_STYLE}
+        value={text}
+        onChangeText={changeText}
+        error={error}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './ui/OceanicSection';
+export * from './ui/SavedTrackNotices';

@@ -1,0 +1,2 @@
+export * from './PlanTracksPage';
+export * from './TracksPage';

@@ -3,6 +3,7 @@ import { listen } from '@thirty-west/server/http/listen';
 import type { Environment } from '@thirty-west/server/settings';
 import { Hono } from 'hono';
 
+import { createChartsFeed } from './charts/chartsFeed.ts';
 import { FAULTS, type Fault } from './faults.ts';
 import { createGfsFeed } from './gfs/gfsFeed.ts';
 import { createMetarFeed } from './metar/metarFeed.ts';
@@ -35,6 +36,7 @@ export async function startStandInFeeds(clock: Clock, port = 0): Promise<StandIn
     createPacificFeed(clock, () => trackSchedule),
     createGfsFeed(clock),
     createMetarFeed(clock),
+    createChartsFeed(),
   ];
   const states = new Map<string, FeedState>();
   const app = new Hono();

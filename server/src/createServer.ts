@@ -1,6 +1,7 @@
 import type { OpenAPIHono } from '@hono/zod-openapi';
 import type { Clock } from '@thirty-west/core/time';
 
+import { createChartsSubject } from './charts/chartsSubject.ts';
 import type { Database } from './database/database.ts';
 import type { Feeds } from './feeds.ts';
 import { createHealthRouter } from './health/healthRouter.ts';
@@ -40,6 +41,7 @@ export function createServer(feeds: Feeds, db: Database, options: ServerOptions)
     createWindsSubject(feeds.gfs, context),
     createTilesSubject(feeds.gfs, context),
     createAirportWeatherSubject(feeds.airportWeather, context),
+    createChartsSubject(feeds.faaCharts, context),
   ];
   const refreshers = subjects
     .flatMap(({ jobs }) => jobs)

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { createFaaFeed, type FaaFeed } from './charts/faa/faaFeed.ts';
 import type { Settings } from './settings.ts';
 import { createNatFeed, createPacificFeed, type TrackFeed } from './tracks/trackFeeds.ts';
 import { createHttpClient } from './upstream/httpClient.ts';
@@ -14,6 +15,7 @@ export interface Feeds {
   tracks: TrackFeed[];
   gfs: GfsFeed;
   airportWeather: AirportWeatherFeed;
+  faaCharts: FaaFeed;
   /** Aborts pending requests. */
   close(): Promise<unknown>;
 }
@@ -40,6 +42,7 @@ export function createFeeds(settings: Settings): Feeds {
     ],
     gfs: createGfsFeed(http, settings.GFS_URL, settings.GFS_PATH_TEMPLATES),
     airportWeather: createAirportWeatherFeed(http, settings.AVIATION_WEATHER_URL),
+    faaCharts: createFaaFeed(http, settings.FAA_CHARTS_URL),
     close: () => Promise.all([http.close(), pacificHttp.close()]),
   };
 }

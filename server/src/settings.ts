@@ -23,6 +23,7 @@ const settingsSchema = z.object({
   PACIFIC_TRACKS_URL: feedUrl.default('https://www.daip.jcs.mil/daip/mobile/query'),
   PACIFIC_TRACKS_CA_FILE: z.string().optional(),
   AVIATION_WEATHER_URL: feedBaseUrl.default('https://aviationweather.gov/api/data'),
+  FAA_CHARTS_URL: feedBaseUrl.default('https://aeronav.faa.gov/d-tpp'),
   GFS_URL: feedBaseUrl.default('https://noaa-gfs-bdp-pds.s3.amazonaws.com'),
   GFS_PATH_TEMPLATES: z
     .string()

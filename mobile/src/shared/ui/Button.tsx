@@ -8,7 +8,8 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const BLOCK = 'min-h-button rounded-control px-md';
+/** Important, because Tailwind orders `Touchable`'s `min-h-target` after `min-h-button`. */
+const BLOCK = '!min-h-button rounded-control px-md';
 
 const VARIANTS = {
   primary: { className: `${BLOCK} bg-accent`, color: 'onAccent', size: 'value' },

@@ -43,7 +43,7 @@ export function TextField({
       )}
       <View
         className={clsx(
-          'flex-row items-center gap-sm rounded-control border bg-page px-card',
+          'min-h-button flex-row items-center gap-sm rounded-control border bg-page px-card',
           selectFieldBorderClass(Boolean(error), isFocused),
         )}
       >
@@ -52,7 +52,7 @@ export function TextField({
           accessibilityLabel={label}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={clsx(
-            'min-h-button flex-1 font-medium text-value',
+            'min-h-target flex-1 font-medium text-value',
             inputProps.multiline && 'py-md',
           )}
           onFocus={(event) => {

@@ -6,6 +6,7 @@ import {
   offsetPosition,
   type Position,
 } from '@thirty-west/core/geo';
+import type { FlightPlan } from '@thirty-west/core/plan';
 import { sampleProfile } from '@thirty-west/core/profile';
 import type { AircraftState } from '@thirty-west/core/simulator';
 import { secondsInHour } from 'date-fns/constants';
@@ -13,15 +14,16 @@ import { secondsInHour } from 'date-fns/constants';
 import { createNodeRouteFinder } from '../node/createNodeRouteFinder.ts';
 import { openNavDatabase } from '../node/openNavDatabase.ts';
 
+const LONDON_TO_PARIS = { dep: 'EGLL', dest: 'LFPG', aircraftId: 'A320' };
 const SEA_LEVEL_SPEED_KT = 170;
 const SPEED_GAIN_KT_PER_FT = 0.01;
 
 /** The route that the app generates for these inputs, so that the aircraft flies a developer's plan. */
-export async function planSampleFlight(
-  depIcao: string,
-  destIcao: string,
-  aircraftId: string,
-): Promise<FlightInput> {
+export async function planSampleFlight({
+  dep: depIcao,
+  dest: destIcao,
+  aircraftId,
+}: Pick<FlightPlan, 'dep' | 'dest' | 'aircraftId'>): Promise<FlightInput> {
   const navDatabase = openNavDatabase();
   const routeFinder = createNodeRouteFinder(navDatabase);
   const dep = await navDatabase.getAirport(depIcao);
@@ -59,7 +61,7 @@ export function listFlightStates(flight: FlightInput): AircraftState[] {
 export async function playSampleFlight(
   onState: (state: AircraftState) => void,
 ): Promise<() => void> {
-  const states = listFlightStates(await planSampleFlight('EGLL', 'LFPG', 'A320'));
+  const states = listFlightStates(await planSampleFlight(LONDON_TO_PARIS));
   let index = Math.floor(states.length / 3);
   const timer = setInterval(() => {
     onState(states[index] as AircraftState);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const DEFAULT_BRIDGE_PORT = 8790;
-export const EXAMPLE_BRIDGE_ADDRESS = `192.168.1.20:${DEFAULT_BRIDGE_PORT}`;
+export const EXAMPLE_BRIDGE_HOST = '192.168.1.20';
 
 export interface NetworkAddress {
   /** A host name or an IP address; IPv6 without brackets. */
@@ -13,24 +13,17 @@ const ADDRESS_PATTERN =
   /^(?:(?<scheme>[a-z]+):\/\/)?(?:\[(?<ipv6>.+)\]|(?<name>[^\s:/]+))(?:\s*:\s*(?<port>\d+))?\/?$/;
 /** Excludes text of only digits and dots, which is a mistyped IPv4 address. */
 const HOST_NAME_PATTERN = /^(?![\d.]+$)(?:[\w-]{1,63}\.)*[\w-]{1,63}\.?$/;
-const MAX_ADDRESS_LENGTH = 270;
+const MAX_HOST_NAME_LENGTH = 253;
+/** An address copied from a browser that showed the bridge's status page starts with http. */
+const SCHEMES = ['ws', 'http'];
 
-const FORMAT_MESSAGE = `Enter an address such as ${EXAMPLE_BRIDGE_ADDRESS}`;
-const PORT_MESSAGE = 'The port must be between 1 and 65535';
+export const portSchema = z.coerce.number().int().min(1).max(65_535);
 
-export const portSchema = z.coerce
-  .number<string>(PORT_MESSAGE)
-  .int(PORT_MESSAGE)
-  .min(1, PORT_MESSAGE)
-  .max(65_535, PORT_MESSAGE);
-
-const hostSchema = z.union([z.ipv4(), z.ipv6(), z.string().regex(HOST_NAME_PATTERN)]);
-
-const addressPartsSchema = z.object({
-  host: z.string().refine((host) => hostSchema.safeParse(host).success, FORMAT_MESSAGE),
-  scheme: z.string().regex(/^(ws|http)$/, 'Start the address with ws://, or leave that part out'),
-  port: portSchema,
-});
+const hostSchema = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.string().max(MAX_HOST_NAME_LENGTH).regex(HOST_NAME_PATTERN),
+]);
 
 /** Parses a typed or pasted `host`, `host:port` or `ws://host:port`. Its messages are for the pilot. */
 export function createAddressSchema(defaultPort: number): z.ZodType<NetworkAddress, string> {
@@ -38,12 +31,22 @@ export function createAddressSchema(defaultPort: number): z.ZodType<NetworkAddre
     .string()
     .trim()
     .toLowerCase()
-    .max(MAX_ADDRESS_LENGTH, FORMAT_MESSAGE)
     .transform((text) => {
       const { scheme = 'ws', ipv6, name, port } = ADDRESS_PATTERN.exec(text)?.groups ?? {};
-      return { scheme, host: ipv6 ?? name ?? '', port: port ?? String(defaultPort) };
+      return { scheme, host: ipv6 ?? name ?? '', port: Number(port ?? defaultPort) };
     })
-    .pipe(addressPartsSchema)
+    .refine(
+      ({ host }) => hostSchema.safeParse(host).success,
+      `Enter an address such as ${EXAMPLE_BRIDGE_HOST}:${defaultPort}`,
+    )
+    .refine(
+      ({ scheme }) => SCHEMES.includes(scheme),
+      'Start the address with ws://, or leave that part out',
+    )
+    .refine(
+      ({ port }) => portSchema.safeParse(port).success,
+      'The port must be between 1 and 65535',
+    )
     .transform(({ host, port }) => ({ host, port }));
 }
 

@@ -1,11 +1,8 @@
 import { computeDistanceNm, computeTrueCourseDeg, listLegs, type Position } from '../geo/index.ts';
 import { MINUTES_PER_HOUR } from '../units/index.ts';
 import { selectActiveLegIndex, selectInitialLegIndex, type Leg } from './activeLeg.ts';
-import type { SimSample } from './sample.ts';
+import { isFlying, type SimSample } from './sample.ts';
 import { isTeleport } from './teleport.ts';
-
-/** Below this the aircraft is parked or taxiing, and its speed says nothing about the arrival. */
-const MIN_FLYING_SPEED_KT = 35;
 
 export interface NamedPosition extends Position {
   ident: string;
@@ -63,13 +60,12 @@ export function computeRouteProgress(
 
   const nextWaypointDistanceNm = computeDistanceNm(sample, leg.to);
   const remainingDistanceNm = nextWaypointDistanceNm + leg.distanceAfterNm;
-  const isFlying = sample.gsKt >= MIN_FLYING_SPEED_KT;
   return {
     sample,
     legIndex,
     nextWaypoint: leg.to,
     nextWaypointDistanceNm,
     remainingDistanceNm,
-    remainingMin: isFlying ? (remainingDistanceNm / sample.gsKt) * MINUTES_PER_HOUR : null,
+    remainingMin: isFlying(sample) ? (remainingDistanceNm / sample.gsKt) * MINUTES_PER_HOUR : null,
   };
 }

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { positionSchema } from '../geo/index.ts';
 
+const MIN_FLYING_SPEED_KT = 35;
+
 /** The ranges are wide enough for any aircraft and reject a simulator's corrupt values. */
 export const aircraftStateSchema = positionSchema.extend({
   /** True altitude, which can differ from the altimeter's. */
@@ -15,4 +17,9 @@ export type AircraftState = z.infer<typeof aircraftStateSchema>;
 export interface SimSample extends AircraftState {
   /** From the bridge's clock, which may disagree with the phone's. */
   ts: Date;
+}
+
+/** False while parked or taxiing. */
+export function isFlying({ gsKt }: AircraftState): boolean {
+  return gsKt >= MIN_FLYING_SPEED_KT;
 }

@@ -1,5 +1,5 @@
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { Position } from '@thirty-west/core/geo';
 import { useState, type ReactElement } from 'react';
 
@@ -13,6 +13,12 @@ import {
   ScaleBar,
 } from '@/features/map-controls';
 import { MapSearch } from '@/features/map-search';
+import {
+  FollowButton,
+  TrackingBar,
+  useFollowMode,
+  useTrackedAircraft,
+} from '@/features/track-flight';
 import { useWeatherLayer, WeatherLegend } from '@/features/weather-layer';
 import { MapCanvas, useMapCamera } from '@/shared/map';
 import { EMPTY_SCENE, projectToWorld, unprojectFromWorld, type Size } from '@/shared/map/model';
@@ -32,15 +38,23 @@ const SEARCH_RESULT_ZOOM = 7;
 export function MapScreen({ size, ...shownPlan }: ShownPlan & { size: Size }): ReactElement {
   const { plan, onHidePlan } = shownPlan;
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const tabBarHeight = useBottomTabBarHeight();
   const [layers, setLayers] = useState(DEFAULT_MAP_LAYERS);
   const panel = useInformationPanel();
   const weather = useWeatherLayer(layers.weatherLayer);
+  const aircraft = useTrackedAircraft();
 
   const { insets, panelInsets, setHeaderHeight } = useMapInsets(size);
   const visibleInsets = panel.point ? panelInsets : insets;
   const { camera, viewport, target, controls } = useMapCamera(size, INITIAL_CAMERA);
-  const fitPlan = usePlanFit(shownPlan, controls, visibleInsets);
+  const followMode = useFollowMode({
+    position: aircraft?.sample ?? null,
+    controls,
+    insets,
+    isSuspended: !isFocused || panel.point !== null,
+  });
+  const fitPlan = usePlanFit(shownPlan, controls, visibleInsets, followMode);
   const scene = useMapScene(viewport, { plan, layers, selectedPoint: panel.point });
   const hasHiddenAirways =
     layers.hasEnroute && !selectChartDetail(camera.zoom, layers.airwayLayer).airwayLayer;
@@ -53,6 +67,7 @@ export function MapScreen({ size, ...shownPlan }: ShownPlan & { size: Size }): R
   }
 
   function showSearchResult(point: MapPoint): void {
+    followMode.stopFollowing();
     panel.showPoint(point);
     controls.centerOn(point, panelInsets, SEARCH_RESULT_ZOOM);
   }
@@ -64,15 +79,24 @@ export function MapScreen({ size, ...shownPlan }: ShownPlan & { size: Size }): R
         target={target}
         bottomInset={tabBarHeight + SPACING.sm}
         scene={scene}
-        liveScene={EMPTY_SCENE}
+        liveScene={aircraft?.scene ?? EMPTY_SCENE}
         raster={weather.kind === 'ready' ? weather.raster : null}
         onCameraChange={controls.recordCamera}
-        onDragStart={() => {}}
+        onDragStart={followMode.stopFollowing}
         onPress={handleMapPress}
       />
       <MapOverlay
         isLandscape={size.width > size.height}
         onHeaderHeightChange={setHeaderHeight}
+        banner={
+          aircraft && (
+            <TrackingBar
+              aircraft={aircraft}
+              plan={plan}
+              onPress={() => navigation.navigate('Tabs', { screen: 'Simulator' })}
+            />
+          )
+        }
         toolbar={
           <>
             <MapSearch origin={unprojectFromWorld(camera)} onSelect={showSearchResult} />
@@ -112,6 +136,7 @@ export function MapScreen({ size, ...shownPlan }: ShownPlan & { size: Size }): R
               icon="remove"
               onPress={() => controls.zoomBy(-1, visibleInsets)}
             />
+            {aircraft && <FollowButton {...followMode} />}
           </>
         }
       />

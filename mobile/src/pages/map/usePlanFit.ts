@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import type { FollowMode } from '@/features/track-flight';
 import type { CameraControls } from '@/shared/map';
 import { sampleGreatCircles, type Insets } from '@/shared/map/model';
 
@@ -10,9 +11,11 @@ export function usePlanFit(
   { plan, openRequest }: ShownPlan,
   controls: CameraControls,
   insets: Insets,
+  followMode: FollowMode,
 ): () => void {
   function fitPlan(): void {
     if (!plan) return;
+    followMode.stopFollowing();
     const { alternate } = plan.airports;
     controls.fitPositions(
       sampleGreatCircles([...plan.waypoints, ...(alternate ? [alternate] : [])]),
@@ -20,7 +23,10 @@ export function usePlanFit(
     );
   }
 
-  const handlePlanOpened = useEffectEvent(fitPlan);
+  const handlePlanOpened = useEffectEvent(() => {
+    // A plan that is only restored from storage does not take the camera from the aircraft.
+    if (openRequest || !followMode.isFollowing) fitPlan();
+  });
   useEffect(() => handlePlanOpened(), [plan?.waypoints, openRequest]);
   return fitPlan;
 }

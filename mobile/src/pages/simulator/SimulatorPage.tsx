@@ -56,7 +56,11 @@ export function SimulatorPage({ navigation }: TabPageProps<'Simulator'>): ReactE
           />
         </Section>
         <Section title="Bridge address">
-          <AddressForm rememberedText={remembered.addressText} onSubmit={connectToBridge} />
+          <AddressForm
+            rememberedText={remembered.addressText}
+            isPrimary={status.state === 'disconnected'}
+            onSubmit={connectToBridge}
+          />
           {remembered.hasSaveFailed && (
             <Notice
               tone="caution"

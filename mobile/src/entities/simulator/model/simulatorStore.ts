@@ -119,7 +119,7 @@ export function createSimulatorStore(client: BridgeClient, clock: Clock): StoreA
   function markLost(): void {
     clearTimeout(sampleTimer);
     setState({ state: 'lost', isBridgeReachable: false });
-    if (!retryTimer) retryConnection();
+    retryConnection();
   }
 
   function handleOpen(): void {

@@ -27,7 +27,7 @@ function describeConnection(connection: SimConnection): string {
   }
   return connection.state === 'connecting'
     ? `Looking for the bridge at ${address}…`
-    : `No answer from the bridge at ${address}. Trying again every 5 seconds.`;
+    : `No answer from the bridge at ${address}. Trying again every 5\u00a0seconds.`;
 }
 
 export function selectConnectionStatus(connection: SimConnection): ConnectionStatus {

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   bridgeAddressSchema,
-  EXAMPLE_BRIDGE_ADDRESS,
+  EXAMPLE_BRIDGE_HOST,
   type NetworkAddress,
 } from '@thirty-west/core/simulator';
 import type { ReactElement } from 'react';
@@ -15,10 +15,16 @@ const formSchema = z.object({ address: bridgeAddressSchema });
 
 interface AddressFormProps {
   rememberedText: string;
+  /** False once connecting is no longer the screen's main action. */
+  isPrimary: boolean;
   onSubmit: (address: NetworkAddress) => void;
 }
 
-export function AddressForm({ rememberedText, onSubmit }: AddressFormProps): ReactElement {
+export function AddressForm({
+  rememberedText,
+  isPrimary,
+  onSubmit,
+}: AddressFormProps): ReactElement {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     values: { address: rememberedText },
@@ -36,7 +42,7 @@ export function AddressForm({ rememberedText, onSubmit }: AddressFormProps): Rea
         name="address"
         label="Bridge address"
         isLabelHidden
-        placeholder={EXAMPLE_BRIDGE_ADDRESS}
+        placeholder={`e.g. ${EXAMPLE_BRIDGE_HOST}`}
         inputMode="url"
         enterKeyHint="go"
         autoCapitalize="none"
@@ -44,7 +50,11 @@ export function AddressForm({ rememberedText, onSubmit }: AddressFormProps): Rea
         className="flex-1"
         onSubmitEditing={() => void submitAddress()}
       />
-      <Button label="Connect" onPress={() => void submitAddress()} />
+      <Button
+        label="Connect"
+        variant={isPrimary ? 'primary' : 'secondary'}
+        onPress={() => void submitAddress()}
+      />
     </View>
   );
 }

@@ -30,7 +30,7 @@ export function BridgeList({
         tone="caution"
         title="Local network access is off"
         message={`The app can’t find or reach the bridge without it. ${PERMISSION_HELP}`}
-        action={{ label: 'Open Settings', onPress: onOpenSettings }}
+        action={{ label: 'Open phone settings', onPress: onOpenSettings }}
         testID="simulator-permission-help"
       />
     );

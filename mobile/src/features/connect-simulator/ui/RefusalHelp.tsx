@@ -16,7 +16,7 @@ export function RefusalHelp({ addressText, onOpenSettings }: RefusalHelpProps): 
       tone="danger"
       title={`Couldn’t reach ${addressText}`}
       message={`Check that the bridge is running, on the same network, and allowed through the computer’s firewall.\n\nThe app also needs local network permission. ${PERMISSION_HELP}`}
-      action={{ label: 'Open Settings', onPress: onOpenSettings }}
+      action={{ label: 'Open phone settings', onPress: onOpenSettings }}
       testID="simulator-refusal-help"
     />
   );

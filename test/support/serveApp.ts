@@ -6,6 +6,8 @@ import { serve } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 
+import { OFFLINE_EXPO_ENVIRONMENT } from './expoEnvironment.ts';
+
 /**
  * Exports the dev entry for the web, serves it on a free loopback port, and sets `APP_URL`.
  * With `REUSE_BUILD=1` it serves the previous export. Returns the function that stops the server.
@@ -14,7 +16,7 @@ export default async function serveApp(): Promise<() => void> {
   if (!process.env.REUSE_BUILD) {
     execSync('npx expo export --platform web --no-minify', {
       cwd: 'dev',
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: OFFLINE_EXPO_ENVIRONMENT,
     });
   }
 

@@ -49,7 +49,7 @@ export function AirportCodeField({
           placeholder="ICAO"
           autoCapitalize="characters"
           maxLength={MAX_TEXT_LENGTH}
-          selectTextOnFocus
+          selectTextOnFocus={airportName !== undefined}
           className="z-10 -my-sm min-h-target font-bold text-code"
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

@@ -54,7 +54,7 @@ export function CruiseAltitudeField({
           title="Cruise altitude"
           field={{
             label: `Altitude in ${units.altUnit === 'ft' ? 'feet' : 'metres'}, or a flight level`,
-            placeholder: 'FL350',
+            placeholder: 'Such as FL350',
           }}
           initialText={cruiseText}
           schema={createAltitudeSchema({ dep, dest, aircraft, rules }, units)}

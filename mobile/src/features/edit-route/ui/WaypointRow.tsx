@@ -21,14 +21,14 @@ export function WaypointRow({
     >
       <WaypointSymbol kind={row.kind} />
       <View className="flex-1 flex-row flex-wrap items-baseline gap-x-sm py-xs pl-sm">
-        <Text weight="bold" className="min-w-[46%]" testID="plan-editor-waypoint-ident">
+        <Text weight="bold" className="min-w-[52%]" testID="plan-editor-waypoint-ident">
           {row.ident}
         </Text>
         <Text size="hint" color="quiet" testID="plan-editor-waypoint-via">
           {row.via}
         </Text>
       </View>
-      <Text size="hint" color="secondary" isTabular>
+      <Text size="hint" color="secondary" isTabular className="min-w-[18%] text-right">
         {row.distance}
       </Text>
       <View className="-mr-sm flex-row" style={CONTROLS_STYLE}>

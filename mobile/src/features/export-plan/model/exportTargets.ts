@@ -14,7 +14,7 @@ export const TARGET_GUIDES: Record<ExportTarget, TargetGuide> = {
   msfs2024: {
     name: 'MSFS 2024',
     instructions:
-      'Send the file to your computer and load it from the simulator’s tablet (EFB). Any folder works; it looks first in:',
+      'Send the file to your computer and load it from the simulator’s tablet (EFB). Any folder works. The usual one is:',
     directories: [
       {
         label: 'Microsoft Store',
@@ -27,7 +27,7 @@ export const TARGET_GUIDES: Record<ExportTarget, TargetGuide> = {
   msfs2020: {
     name: 'MSFS 2020',
     instructions:
-      'Send the file to your computer and load it on the simulator’s World Map. Any folder works; it looks first in:',
+      'Send the file to your computer and load it on the simulator’s World Map. Any folder works. The usual one is:',
     directories: [
       {
         label: 'Microsoft Store',

@@ -2,6 +2,9 @@ import { fileURLToPath } from 'node:url';
 
 import { defineConfig } from 'vitest/config';
 
+// Far from UTC, so that a local time in place of a UTC time fails a test.
+process.env.TZ = 'Pacific/Auckland';
+
 const TEST_TIMEOUT_MS = 60_000;
 const sharedOptions = {
   setupFiles: ['test/support/seedProperties.ts'],

@@ -18,6 +18,8 @@ import { injectStorageFault } from './storageFaults';
 /** Browser tests name their own server with `?backend=`, and the bridge to list with `?discovery=`. */
 const pageParams = new URLSearchParams(location.search);
 const userDatabase = createUserDatabase();
+// For inspecting and seeding stored data from the console or a test.
+Object.assign(globalThis, { userDatabase });
 
 const App = createApp({
   ...createNavServices(createWorkerSearchThread()),

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { expect, getButton } from './browserTest.ts';
+import { expect, getButton, openApp } from './browserTest.ts';
 
 interface PlanEntries {
   dep: string;
@@ -76,4 +76,17 @@ export async function exportFile(page: Page, targetName: string) {
     fileName: download.suggestedFilename(),
     content: await readFile(await download.path(), 'utf8'),
   };
+}
+
+export async function addWaypoint(page: Page, text: string) {
+  await getButton(page, 'Add waypoint').click();
+  await getTextbox(page, 'Ident or position').fill(text);
+  await page.getByTestId('plan-editor-waypoint-suggestion').first().click();
+}
+
+/** Restarts the app with `params` and opens the summary of the only plan. */
+export async function reopenSummary(page: Page, params: Record<string, string> = {}) {
+  await openApp(page, params);
+  await page.getByTestId('plans-list-card').click();
+  await getButton(page, 'Summary').click();
 }

@@ -90,7 +90,7 @@ describe('tiles of a recorded forecast', () => {
   const tile = { z: 10, x: 512, y: 347 };
 
   it('draws the 99% cloud at 50N 0E in the colour of overcast', async () => {
-    const fields = decodeTileFields(await fetchTileMessages(openRecordedFile(ALL_LAYERS)));
+    const fields = await decodeTileFields(await fetchTileMessages(openRecordedFile(ALL_LAYERS)));
     const png = await renderTile(fields, { ...tile, layer: 'clouds' });
     expect(await readPixel(png, 0, 72)).toEqual([133, 146, 168, 227]);
   });

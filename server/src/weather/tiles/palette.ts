@@ -37,7 +37,8 @@ export function colorizeValues(values: Float32Array, palette: Palette): Uint8Cla
   const { colors, colorsPerUnit } = palette;
   const pixels = new Uint32Array(values.length);
   for (let index = 0; index < values.length; index++) {
-    const colorIndex = Math.round(values[index]! * colorsPerUnit);
+    // Math.round would take longer than the rest of the loop.
+    const colorIndex = (values[index]! * colorsPerUnit + 0.5) | 0;
     pixels[index] = colors[Math.max(0, Math.min(colorIndex, COLOR_COUNT - 1))]!;
   }
   return new Uint8ClampedArray(pixels.buffer);

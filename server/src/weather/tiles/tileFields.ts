@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { KT_PER_METRE_PER_SECOND } from '@thirty-west/core/units';
 import { WIND_LAYER_PRESSURE_HPA, type WeatherLayer } from '@thirty-west/core/weather';
 import { secondsInHour } from 'date-fns/constants';
@@ -23,21 +25,32 @@ export async function fetchTileMessages(file: GfsFile): Promise<TileMessages> {
   };
 }
 
-function scaleField(field: GlobalField, factor: number): GlobalField {
-  return { ...field, values: field.values.map((value) => value * factor) };
+/** Yields first, so that requests wait for at most one field's decoding. */
+async function decodeField(message: Buffer, unitFactor: number): Promise<GlobalField> {
+  await setImmediate();
+  const field = decodeGrib(message);
+  for (let index = 0; index < field.values.length; index++) field.values[index]! *= unitFactor;
+  return field;
 }
 
-export function decodeTileFields(messages: TileMessages): TileFields {
-  const windEastKt = scaleField(decodeGrib(messages.windEast), KT_PER_METRE_PER_SECOND);
-  const windNorthKt = scaleField(decodeGrib(messages.windNorth), KT_PER_METRE_PER_SECOND);
-  const speedsKt = windEastKt.values.map((eastKt, index) =>
-    Math.sqrt(eastKt ** 2 + windNorthKt.values[index]! ** 2),
-  );
+function computeMagnitudes(east: GlobalField, north: GlobalField): GlobalField {
+  const values = new Float32Array(east.values.length);
+  for (let index = 0; index < values.length; index++) {
+    const eastValue = east.values[index]!;
+    const northValue = north.values[index]!;
+    values[index] = Math.sqrt(eastValue * eastValue + northValue * northValue);
+  }
+  return { ...east, values };
+}
+
+export async function decodeTileFields(messages: TileMessages): Promise<TileFields> {
+  const windEastKt = await decodeField(messages.windEast, KT_PER_METRE_PER_SECOND);
+  const windNorthKt = await decodeField(messages.windNorth, KT_PER_METRE_PER_SECOND);
   return {
     // 1 kg of water on 1 m² is 1 mm deep, so kg/m²/s is mm/s.
-    precipitation: scaleField(decodeGrib(messages.precipitationRate), secondsInHour),
-    clouds: decodeGrib(messages.cloudCover),
-    wind: { ...windEastKt, values: speedsKt },
+    precipitation: await decodeField(messages.precipitationRate, secondsInHour),
+    clouds: await decodeField(messages.cloudCover, 1),
+    wind: computeMagnitudes(windEastKt, windNorthKt),
     windEastKt,
     windNorthKt,
   };

@@ -31,8 +31,8 @@ function describeTileSet({ validAt, issuedAt }: { validAt: Date; issuedAt: Date 
   };
 }
 
-function decodeForecast(row: ForecastRow): TileForecast {
-  return { tileSet: describeTileSet(row), fields: decodeTileFields(row) };
+async function decodeForecast(row: ForecastRow): Promise<TileForecast> {
+  return { tileSet: describeTileSet(row), fields: await decodeTileFields(row) };
 }
 
 /** Holds the newest run's forecast for the hour nearest the present. */
@@ -48,7 +48,7 @@ export function createTileStore(feed: GfsFeed, { db, clock }: SubjectContext): T
     async restore() {
       const [row] = await db.select().from(tileForecasts).orderBy(desc(tileForecasts.validAt));
       if (!row) return null;
-      forecast = decodeForecast(row);
+      forecast = await decodeForecast(row);
       return row.fetchedAt;
     },
 
@@ -60,7 +60,7 @@ export function createTileStore(feed: GfsFeed, { db, clock }: SubjectContext): T
 
       const messages = await fetchTileMessages(file);
       const row = { ...messages, validAt, issuedAt: file.issuedAt, fetchedAt: now };
-      forecast = decodeForecast(row);
+      forecast = await decodeForecast(row);
       unstoredRow = row;
     },
 

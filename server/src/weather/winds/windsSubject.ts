@@ -1,5 +1,4 @@
-import { promisify } from 'node:util';
-import { constants, gzip } from 'node:zlib';
+import { constants, gzipSync } from 'node:zlib';
 
 import { createRoute } from '@hono/zod-openapi';
 import {
@@ -18,7 +17,6 @@ import { cropWindFrames, type WindFrame } from './windFrame.ts';
 import { createWindStore } from './windStore.ts';
 
 const MEDIA_TYPE = 'application/octet-stream';
-const compress = promisify(gzip);
 
 const windsRoute = createRoute({
   method: 'get',
@@ -70,7 +68,8 @@ export function createWindsSubject(feed: GfsFeed, subjectContext: SubjectContext
     context.header('Vary', 'Accept-Encoding');
     if (!context.req.header('Accept-Encoding')?.includes('gzip')) return context.body(body);
     context.header('Content-Encoding', 'gzip');
-    return context.body(await compress(body, { level: constants.Z_BEST_SPEED }));
+    // It takes milliseconds, and no queue of uncompressed megabytes can build up under load.
+    return context.body(gzipSync(body, { level: constants.Z_BEST_SPEED }));
   });
   return { router, jobs: [store] };
 }

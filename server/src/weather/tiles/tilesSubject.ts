@@ -8,6 +8,7 @@ import {
 } from '@thirty-west/core/weather';
 import { HTTPException } from 'hono/http-exception';
 import { LRUCache } from 'lru-cache';
+import { limitFunction } from 'p-limit';
 import { z } from 'zod';
 
 import { createRouter, describeBinary, describeError, describeJson } from '../../http/router.ts';
@@ -17,6 +18,8 @@ import { renderTile, type Tile } from './renderTile.ts';
 import type { TileFields } from './tileFields.ts';
 import { createTileStore, type TileForecast } from './tileStore.ts';
 
+/** Further tiles wait before their pixels are allocated, which bounds memory under load. */
+const MAX_CONCURRENT_RENDERS = 8;
 const MAX_CACHE_BYTES = 32_000_000;
 const MAX_CACHED_TILE_COUNT = 10_000;
 const SHORT_CACHE_CONTROL = 'public, max-age=60';
@@ -63,6 +66,7 @@ const tileRoute = createRoute({
 
 export function createTilesSubject(feed: GfsFeed, subjectContext: SubjectContext): Subject {
   const store = createTileStore(feed, subjectContext);
+  const renderQueuedTile = limitFunction(renderTile, { concurrency: MAX_CONCURRENT_RENDERS });
   const pngCache = new LRUCache<
     string,
     Uint8Array<ArrayBuffer>,
@@ -74,7 +78,7 @@ export function createTilesSubject(feed: GfsFeed, subjectContext: SubjectContext
     // An entry that is evicted while it renders must still reach the requests that wait for it.
     ignoreFetchAbort: true,
     fetchMethod: async (_key, _stalePng, { context }) =>
-      new Uint8Array(await renderTile(context.fields, context.tile)),
+      new Uint8Array(await renderQueuedTile(context.fields, context.tile)),
   });
 
   function getForecast(): TileForecast {

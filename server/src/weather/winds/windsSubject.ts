@@ -1,4 +1,5 @@
-import { constants, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { constants, gzip } from 'node:zlib';
 
 import { createRoute } from '@hono/zod-openapi';
 import {
@@ -9,6 +10,7 @@ import {
 } from '@thirty-west/core/wind';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { HTTPException } from 'hono/http-exception';
+import pLimit from 'p-limit';
 
 import { createRouter, describeBinary, describeError } from '../../http/router.ts';
 import type { Subject, SubjectContext } from '../../subject.ts';
@@ -17,6 +19,10 @@ import { cropWindFrames, type WindFrame } from './windFrame.ts';
 import { createWindStore } from './windStore.ts';
 
 const MEDIA_TYPE = 'application/octet-stream';
+/** Further requests wait before their grid is built, which bounds memory under load. */
+const MAX_CONCURRENT_COMPRESSIONS = 4;
+
+const compress = promisify(gzip);
 
 const windsRoute = createRoute({
   method: 'get',
@@ -49,6 +55,7 @@ function selectFrames(
 
 export function createWindsSubject(feed: GfsFeed, subjectContext: SubjectContext): Subject {
   const store = createWindStore(feed, subjectContext);
+  const limitConcurrency = pLimit(MAX_CONCURRENT_COMPRESSIONS);
 
   const router = createRouter().openapi(windsRoute, async (context) => {
     const request = context.req.valid('query');
@@ -62,14 +69,16 @@ export function createWindsSubject(feed: GfsFeed, subjectContext: SubjectContext
       });
     }
 
-    const body = encodeWindGrid(cropWindFrames(frames, request));
+    const createBody = (): Uint8Array<ArrayBuffer> =>
+      encodeWindGrid(cropWindFrames(frames, request));
     context.header('Content-Type', MEDIA_TYPE);
     context.header('Cache-Control', 'public, max-age=300');
     context.header('Vary', 'Accept-Encoding');
-    if (!context.req.header('Accept-Encoding')?.includes('gzip')) return context.body(body);
+    if (!context.req.header('Accept-Encoding')?.includes('gzip')) return context.body(createBody());
     context.header('Content-Encoding', 'gzip');
-    // It takes milliseconds, and no queue of uncompressed megabytes can build up under load.
-    return context.body(gzipSync(body, { level: constants.Z_BEST_SPEED }));
+    return context.body(
+      await limitConcurrency(() => compress(createBody(), { level: constants.Z_BEST_SPEED })),
+    );
   });
   return { router, jobs: [store] };
 }

@@ -23,29 +23,44 @@ function findColumnPairs(columnCount: number, lons: number[]): ColumnPairs {
   };
 }
 
+function interpolateRow(row: Float32Array, pairs: ColumnPairs, target: Float64Array): void {
+  const { wests, easts, fractions } = pairs;
+  for (let index = 0; index < target.length; index++) {
+    const west = row[wests[index]!]!;
+    target[index] = west + (row[easts[index]!]! - west) * fractions[index]!;
+  }
+}
+
+function blendRows(
+  north: Float64Array,
+  south: Float64Array,
+  fraction: number,
+  target: Float32Array,
+): void {
+  for (let index = 0; index < north.length; index++) {
+    target[index] = north[index]! + (south[index]! - north[index]!) * fraction;
+  }
+}
+
 /** Interpolates `field` bilinearly: one row for each of `lats`, one column for each of `lons`. */
 export function resampleField(field: GlobalField, lats: number[], lons: number[]): Float32Array {
   const { columnCount, rowCount, values } = field;
-  const { wests, easts, fractions } = findColumnPairs(columnCount, lons);
+  const pairs = findColumnPairs(columnCount, lons);
   const samples = new Float32Array(lats.length * lons.length);
+  const north = new Float64Array(lons.length);
+  const south = new Float64Array(lons.length);
 
-  let sampleIndex = 0;
-  for (const lat of lats) {
+  let northRow = -1;
+  lats.forEach((lat, latIndex) => {
     const y = ((90 - lat) * (rowCount - 1)) / 180;
     const row = Math.min(Math.floor(y), rowCount - 2);
-    const southward = y - row;
-    const northOffset = row * columnCount;
-    const southOffset = northOffset + columnCount;
-    for (let lonIndex = 0; lonIndex < wests.length; lonIndex++) {
-      const west = wests[lonIndex]!;
-      const east = easts[lonIndex]!;
-      const eastward = fractions[lonIndex]!;
-      const northWest = values[northOffset + west]!;
-      const southWest = values[southOffset + west]!;
-      const northern = northWest + (values[northOffset + east]! - northWest) * eastward;
-      const southern = southWest + (values[southOffset + east]! - southWest) * eastward;
-      samples[sampleIndex++] = northern + (southern - northern) * southward;
+    // In a tile, many consecutive latitudes lie between the same two rows.
+    if (row !== northRow) {
+      northRow = row;
+      interpolateRow(values.subarray(row * columnCount), pairs, north);
+      interpolateRow(values.subarray((row + 1) * columnCount), pairs, south);
     }
-  }
+    blendRows(north, south, y - row, samples.subarray(latIndex * lons.length));
+  });
   return samples;
 }

@@ -26,7 +26,7 @@ export interface Backend extends RunningServer {
 }
 
 /** A feed's address defaults to the live service, which development and tests must never call. */
-function assertNoLiveFeed(settings: Settings, feeds: StandInFeeds): void {
+export function assertNoLiveFeed(settings: Settings, feeds: StandInFeeds): void {
   const name = Object.keys(settings).find(
     (key) => key.endsWith('_URL') && key !== 'DATABASE_URL' && !(key in feeds.settings),
   );

@@ -16,7 +16,10 @@ export interface RasterOverlay {
 export interface MapPainterProps {
   /** The view that `scene` was built for. The painter's own camera moves ahead of it. */
   viewport: Viewport;
-  /** The painter moves its camera here whenever this object changes. */
+  /**
+   * The painter moves its camera here whenever this object changes, except during a zoom gesture,
+   * which follow mode would otherwise undo with each sample.
+   */
   target: Camera;
   /** The height that the tab bar covers. A painter's credits stand above it, on the right. */
   bottomInset: number;

@@ -39,7 +39,7 @@ export function MapboxView(props: MapboxViewProps): ReactElement {
   const [isStyleLoaded, setIsStyleLoaded] = useState(false);
   const [initialStop] = useState(() => createCameraStop(viewport.camera));
   const cameraRef = useRef<MapboxCamera>(null);
-  const handleCameraChanged = useCameraReports(props);
+  const { handleCameraChanged, isUserZooming } = useCameraReports(props);
 
   const reportTimeout = useEffectEvent(onLoadError);
   useEffect(() => {
@@ -49,6 +49,7 @@ export function MapboxView(props: MapboxViewProps): ReactElement {
   }, [isStyleLoaded]);
 
   useTargetChange(target, () => {
+    if (isUserZooming()) return;
     cameraRef.current?.setCamera({
       ...createCameraStop(target),
       animationMode: 'easeTo',

@@ -47,11 +47,14 @@ export function useCameraGestures(props: MapPainterProps): CameraGestures {
   const sceneCamera = useSharedValue(viewport.camera);
   /** False while the camera moves to `target`, whose scene is already drawn. */
   const isUserMove = useSharedValue(false);
+  /** True from the start of a zoom gesture until its camera is reported. */
+  const isUserZooming = useSharedValue(false);
   const wheelTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => sceneCamera.set(viewport.camera), [sceneCamera, viewport.camera]);
 
   useTargetChange(target, () => {
+    if (isUserZooming.get()) return;
     isUserMove.set(false);
     liveCamera.set(
       isNearby({ camera: liveCamera.get(), size }, target)
@@ -80,7 +83,9 @@ export function useCameraGestures(props: MapPainterProps): CameraGestures {
       'worklet';
       liveCamera.set(
         withTiming({ ...camera }, { duration, easing }, (isFinished) => {
-          if (isFinished) scheduleOnRN(onCameraChange, camera);
+          if (!isFinished) return;
+          isUserZooming.set(false);
+          scheduleOnRN(onCameraChange, camera);
         }),
       );
     }
@@ -105,6 +110,7 @@ export function useCameraGestures(props: MapPainterProps): CameraGestures {
       });
     const pinch = Gesture.Pinch()
       .onChange(({ scaleChange, focalX, focalY }) => {
+        isUserZooming.set(true);
         const focus = { x: focalX, y: focalY };
         moveCamera(zoomCamera({ camera: liveCamera.get(), size }, Math.log2(scaleChange), focus));
       })
@@ -116,6 +122,7 @@ export function useCameraGestures(props: MapPainterProps): CameraGestures {
       .maxDelay(DOUBLE_TAP_TIMEOUT_MS)
       .maxDistance(MAX_DOUBLE_TAP_DRIFT_PX)
       .onStart(({ x, y }) => {
+        isUserZooming.set(true);
         const camera = zoomCamera({ camera: liveCamera.get(), size }, 1, { x, y });
         settleCamera(camera, CAMERA_MOVE_DURATION_MS);
       });
@@ -125,7 +132,7 @@ export function useCameraGestures(props: MapPainterProps): CameraGestures {
         scheduleOnRN(reportPress, liveCamera.get(), { x, y });
       });
     return Gesture.Race(Gesture.Simultaneous(pan, pinch), Gesture.Exclusive(doubleTap, tap));
-  }, [size, liveCamera, isUserMove, onCameraChange, onDragStart, onPress]);
+  }, [size, liveCamera, isUserMove, isUserZooming, onCameraChange, onDragStart, onPress]);
 
   function onWheel({ nativeEvent: { deltaY, offsetX, offsetY } }: WheelEvent): void {
     const zoomDelta = -deltaY / WHEEL_PX_PER_ZOOM_LEVEL;
@@ -134,8 +141,12 @@ export function useCameraGestures(props: MapPainterProps): CameraGestures {
       y: offsetY,
     });
     liveCamera.set(camera);
+    isUserZooming.set(true);
     clearTimeout(wheelTimer.current);
-    wheelTimer.current = setTimeout(() => onCameraChange(liveCamera.get()), WHEEL_DEBOUNCE_MS);
+    wheelTimer.current = setTimeout(() => {
+      isUserZooming.set(false);
+      onCameraChange(liveCamera.get());
+    }, WHEEL_DEBOUNCE_MS);
   }
 
   return { liveCamera, gesture, onWheel };

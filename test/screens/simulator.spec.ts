@@ -38,6 +38,7 @@ test('simulator: connecting', async ({ page }) => {
 });
 
 test('simulator: connected and lost', async ({ page, bridge }) => {
+  await page.clock.install();
   bridge.streamState(CRUISE_STATE);
   await openApp(page, { discovery: bridge.addressText });
   await openTab(page, 'Simulator');

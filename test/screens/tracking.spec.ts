@@ -3,7 +3,7 @@ import { expect, getButton, openApp, openTab } from '../support/browserTest.ts';
 import { captureScreen } from '../support/captureScreen.ts';
 import { zoomOut } from '../support/map.ts';
 import { createPlan } from '../support/planning.ts';
-import { advanceUntilLost, connectSimulator, test } from '../support/simulator.ts';
+import { connectSimulator, test } from '../support/simulator.ts';
 import { createPathSamples } from '../support/simulatorFixtures.ts';
 
 const NEW_YORK_TO_LONDON = { dep: 'KJFK', dest: 'EGLL', aircraftId: 'B77W' };
@@ -27,7 +27,7 @@ test('tracking a plan', async ({ page, bridge }) => {
 
   await getButton(page, 'Follow the aircraft').click();
   bridge.stopStream();
-  await advanceUntilLost(page);
+  await expect(page.getByTestId('tracking-bar-state')).toHaveText('Lost');
   await captureScreen(page, 'tracking-lost');
 });
 

@@ -54,8 +54,8 @@ export async function startTestBridge() {
 type TestBridge = Awaited<ReturnType<typeof startTestBridge>>;
 
 export const test = browserTest.extend<{ bridge: TestBridge }>({
-  bridge: async ({ page }, runTest) => {
-    await page.clock.install();
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern
+  bridge: async ({}, runTest) => {
     const bridge = await startTestBridge();
     await runTest(bridge);
     await bridge.dispose();
@@ -79,7 +79,7 @@ export async function connectSimulator(page: Page, bridge: TestBridge, state: Ai
   await expect(getConnectionState(page)).toHaveText('Connected');
 }
 
-/** Repeats the timeout, because a sample that was already on its way restarts it. */
+/** Needs `page.clock`. Repeats the timeout, because a sample in transit restarts it. */
 export async function advanceUntilLost(page: Page) {
   await expect
     .poll(async () => {

@@ -6,7 +6,10 @@ import type { SimulatorState } from './simulatorStore';
 
 export const SimulatorContext = createContext<StoreApi<SimulatorState> | null>(null);
 
-/** The state changes with every sample, so `select` should return only the fields that are used. */
+/**
+ * Renders again when a field of the object that `select` returns changes. A `Date` has no fields,
+ * so select it inside an object.
+ */
 export function useSimulator<Selection>(select: (state: SimulatorState) => Selection): Selection {
   const store = use(SimulatorContext);
   if (!store) throw new Error('useSimulator was called outside a SimulatorProvider');

@@ -28,7 +28,6 @@ export function AddressForm({
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     values: { address: rememberedText },
-    resetOptions: { keepDirtyValues: true },
   });
   const submitAddress = handleSubmit(({ address }) => {
     Keyboard.dismiss();

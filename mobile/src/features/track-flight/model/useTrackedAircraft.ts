@@ -32,9 +32,7 @@ function buildLiveScene({ segments, lastSample: sample }: Trail, isLost: boolean
 
 /** Null until the first sample, and after the pilot disconnects. */
 export function useTrackedAircraft(): TrackedAircraft | null {
-  const state = useSimulator((simulator) => simulator.state);
-  const trail = useSimulator((simulator) => simulator.trail);
-  const receivedAt = useSimulator((simulator) => simulator.lastSampleAt);
+  const { state, trail, lastSampleAt: receivedAt } = useSimulator((simulator) => simulator);
 
   return useMemo(() => {
     if (state === 'disconnected' || !trail || !receivedAt) return null;

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createPathSamples, HEATHROW_SAMPLE } from '../../../test/support/simulatorFixtures.ts';
 import { computeDistanceNm, computePathDistanceNm, offsetPosition } from '../geo/index.ts';
 import type { SimSample } from './sample.ts';
-import { extendTrail, MAX_TRAIL_POINT_COUNT } from './trail.ts';
+import { extendTrail, MAX_SEGMENT_COUNT, MAX_SEGMENT_POINT_COUNT } from './trail.ts';
 
 function recordSegments(samples: SimSample[]) {
   return samples.reduce(extendTrail, null).segments;
@@ -12,6 +12,14 @@ function recordSegments(samples: SimSample[]) {
 function moveSample(sample: SimSample, distanceNm: number, elapsedS: number, changes = {}) {
   const ts = new Date(sample.ts.getTime() + elapsedS * 1000);
   return { ...sample, ...offsetPosition(sample, sample.hdgDeg, distanceNm), ts, ...changes };
+}
+
+function createOrbitSamples(sampleCount: number) {
+  const samples = [HEATHROW_SAMPLE];
+  for (let index = 1; index < sampleCount; index++) {
+    samples.push(moveSample(samples[index - 1], 0.05, 1, { hdgDeg: (index * 6) % 360 }));
+  }
+  return samples;
 }
 
 const cruiseSamples = createPathSamples([HEATHROW_SAMPLE, { lat: 52, lon: -2 }], 480);
@@ -64,13 +72,17 @@ describe('extendTrail', () => {
     expect(segments.map(computePathDistanceNm)).toEqual([expect.closeTo(84.5, 0)]);
   });
 
-  it('drops the oldest points of an endless orbit', () => {
-    const samples = [HEATHROW_SAMPLE];
-    for (let index = 1; index < 2 * MAX_TRAIL_POINT_COUNT; index++) {
-      samples.push(moveSample(samples[index - 1], 0.05, 1, { hdgDeg: (index * 6) % 360 }));
-    }
-    const expected = samples.slice(-MAX_TRAIL_POINT_COUNT).map(({ lat, lon }) => ({ lat, lon }));
-    expect(recordSegments(samples)).toEqual([expected]);
+  it('continues a full segment from its last point', () => {
+    const [fullSegment, nextSegment] = recordSegments(createOrbitSamples(20));
+    expect(fullSegment).toHaveLength(MAX_SEGMENT_POINT_COUNT);
+    expect(nextSegment[0]).toBe(fullSegment.at(-1));
+  });
+
+  it('keeps only the newest segments of an endless orbit', () => {
+    const samples = createOrbitSamples(5000);
+    const segments = recordSegments(samples);
+    expect(segments).toHaveLength(MAX_SEGMENT_COUNT);
+    expect(samples.at(-1)).toMatchObject(segments.flat().at(-1));
   });
 
   it('keeps no points of a slewed aircraft', () => {

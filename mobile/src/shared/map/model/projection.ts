@@ -21,3 +21,19 @@ export interface Projection {
   formatPath(path: readonly Position[]): string;
   getBasemap(): Basemap;
 }
+
+/** For a scene that changes often but keeps most of its paths: each is projected only once. */
+export function addPathCache(projection: Projection): Projection {
+  const cache = new WeakMap<readonly Position[], string>();
+  return {
+    ...projection,
+    formatPath(positions) {
+      let path = cache.get(positions);
+      if (path === undefined) {
+        path = projection.formatPath(positions);
+        cache.set(positions, path);
+      }
+      return path;
+    },
+  };
+}

@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
 import type { MapPainterProps } from '../mapPainter';
-import { addOverscan, createMercatorProjection, EMPTY_SCENE } from '../model';
+import { addOverscan, addPathCache, createMercatorProjection, EMPTY_SCENE } from '../model';
 import { BasemapPaths } from './BasemapPaths';
 import { RasterLayer } from './RasterLayer';
 import { ScenePaths } from './ScenePaths';
@@ -17,6 +17,7 @@ export function SvgMapPainter(props: MapPainterProps): ReactElement {
   const { liveCamera, gesture, ...wheelProps } = useCameraGestures(props);
   const canvas = useMemo(() => addOverscan(viewport), [viewport]);
   const projection = useMemo(() => createMercatorProjection(canvas), [canvas]);
+  const liveProjection = useMemo(() => addPathCache(projection), [projection]);
 
   // A new camera mounts a new layer, so that its content and its transform change in one frame.
   const renderLayer = (name: string, paths: ReactElement): ReactElement => (
@@ -44,7 +45,7 @@ export function SvgMapPainter(props: MapPainterProps): ReactElement {
         {raster && <RasterLayer raster={raster} viewport={canvas} liveCamera={liveCamera} />}
         {renderLayer('scene', <ScenePaths scene={scene} projection={projection} />)}
         {liveScene !== EMPTY_SCENE &&
-          renderLayer('live', <ScenePaths scene={liveScene} projection={projection} />)}
+          renderLayer('live', <ScenePaths scene={liveScene} projection={liveProjection} />)}
       </View>
     </GestureDetector>
   );

@@ -26,6 +26,7 @@ const ATLANTIC_REQUEST = createWindRequest({
 });
 
 const suite = setUpServerSuite(NOW.toISOString());
+const emptySuite = setUpServerSuite(NOW.toISOString());
 let backend;
 
 beforeAll(async () => {
@@ -83,7 +84,7 @@ describe('GET /weather/tiles', () => {
 
 describe('GET /weather/airport', () => {
   it('serves the decoded METAR and the TAF for a code in either case', async () => {
-    const server = await suite.startServer();
+    const server = await emptySuite.startServer({ faults: WITHOUT_GFS });
     const { metar, taf } = airportWeatherSchema.parse(
       await server.getJson('/weather/airport/kjfk'),
     );
@@ -102,8 +103,8 @@ describe('GET /weather/airport', () => {
   it.each(['refuse', 'html', 'changed-shape', 'hang'])(
     'responds with 502 on the fault "%s"',
     async (fault) => {
-      const server = await suite.startServer({
-        faults: { metar: fault },
+      const server = await emptySuite.startServer({
+        faults: { ...WITHOUT_GFS, metar: fault },
         settings: { FEED_TIMEOUT_MS: '200' },
       });
       expect((await server.get('/weather/airport/EGLL')).status).toBe(502);
@@ -179,8 +180,6 @@ describe('200 concurrent clients', () => {
 });
 
 describe('a server with an empty database', () => {
-  const emptySuite = setUpServerSuite(NOW.toISOString());
-
   it('responds with 503 until it has read a forecast', async () => {
     await emptySuite.clearDatabase();
     const server = await emptySuite.startServer({ faults: WITHOUT_GFS });

@@ -63,6 +63,23 @@ export function resolveWind({ eastKt, northKt }: WindVector, trueCourseDeg: numb
   return { tailwindKt: eastKt * sin + northKt * cos, crosswindKt: eastKt * cos - northKt * sin };
 }
 
+interface TimedWind {
+  wind: LegWind;
+  hours: number;
+}
+
+/** Crosswind from either side costs speed, so its magnitude is a root mean square. */
+function averageWinds(samples: TimedWind[]): LegWind {
+  const totalHours = samples.reduce((sum, { hours }) => sum + hours, 0);
+  const computeMean = (getValue: (wind: LegWind) => number): number =>
+    samples.reduce((mean, { wind, hours }) => mean + (getValue(wind) * hours) / totalHours, 0);
+  const side = computeMean(({ crosswindKt }) => crosswindKt) < 0 ? -1 : 1;
+  return {
+    tailwindKt: computeMean(({ tailwindKt }) => tailwindKt),
+    crosswindKt: side * Math.sqrt(computeMean(({ crosswindKt }) => crosswindKt ** 2)),
+  };
+}
+
 /**
  * Flies the route through `forecast` and returns the mean wind on each leg, or null if any part
  * of the flight lies outside the forecast's area or hours. `input.winds` is ignored.
@@ -83,21 +100,4 @@ export function computeRouteWinds(
     timeMs += hours * millisecondsInHour;
   }
   return { issuedAt: forecast.issuedAt, legs: samplesByLeg.map(averageWinds) };
-}
-
-interface TimedWind {
-  wind: LegWind;
-  hours: number;
-}
-
-/** Crosswind from either side costs speed, so its magnitude is a root mean square. */
-function averageWinds(samples: TimedWind[]): LegWind {
-  const totalHours = samples.reduce((sum, { hours }) => sum + hours, 0);
-  const computeMean = (getValue: (wind: LegWind) => number): number =>
-    samples.reduce((mean, { wind, hours }) => mean + (getValue(wind) * hours) / totalHours, 0);
-  const side = computeMean(({ crosswindKt }) => crosswindKt) < 0 ? -1 : 1;
-  return {
-    tailwindKt: computeMean(({ tailwindKt }) => tailwindKt),
-    crosswindKt: side * Math.sqrt(computeMean(({ crosswindKt }) => crosswindKt ** 2)),
-  };
 }

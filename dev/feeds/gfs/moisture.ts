@@ -55,7 +55,8 @@ function createMoistureModel(epochHour: number): FieldModel {
       );
       const tropics = 0.25 * computeGaussian(lat - 4, 6);
       const subtropics = -0.35 * computeGaussian(Math.abs(lat) - 23, 11);
-      return noise + tropics + subtropics + 0.3 * lowFraction;
+      const poles = -0.35 * computeGaussian(Math.abs(lat) - 90, 20);
+      return noise + tropics + subtropics + poles + 0.3 * lowFraction;
     };
   };
 }

@@ -1,6 +1,6 @@
 import type { SetTiming } from './schedule.ts';
 
-export interface PacificTrack {
+interface PacificTrack {
   id: string;
   fixes: string;
   /** The feeder routes as the issuing centre writes them. */

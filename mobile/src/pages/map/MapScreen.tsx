@@ -45,7 +45,7 @@ export function MapScreen({ size, ...shownPlan }: ShownPlan & { size: Size }): R
   const weather = useWeatherLayer(layers.weatherLayer);
   const aircraft = useTrackedAircraft();
 
-  const { insets, panelInsets, setHeaderHeight } = useMapInsets(size);
+  const { insets, panelInsets, routeInsetOptions, setHeaderHeight } = useMapInsets(size);
   const visibleInsets = panel.point ? panelInsets : insets;
   const { camera, viewport, target, controls } = useMapCamera(size, INITIAL_CAMERA);
   const followMode = useFollowMode({
@@ -54,7 +54,12 @@ export function MapScreen({ size, ...shownPlan }: ShownPlan & { size: Size }): R
     insets,
     isSuspended: !isFocused || panel.point !== null,
   });
-  const fitPlan = usePlanFit(shownPlan, controls, visibleInsets, followMode);
+  const fitPlan = usePlanFit(
+    shownPlan,
+    controls,
+    panel.point ? [panelInsets] : routeInsetOptions,
+    followMode,
+  );
   const scene = useMapScene(viewport, { plan, layers, selectedPoint: panel.point });
   const hasHiddenAirways =
     layers.hasEnroute && !selectChartDetail(camera.zoom, layers.airwayLayer).airwayLayer;
@@ -112,7 +117,9 @@ export function MapScreen({ size, ...shownPlan }: ShownPlan & { size: Size }): R
         chips={<LayerChips layers={layers} onChange={setLayers} />}
         notes={
           <>
-            {hasHiddenAirways && <Badge tone="overlay" label="Zoom in for airways" />}
+            {hasHiddenAirways && weather.kind === 'off' && (
+              <Badge tone="overlay" label="Zoom in for airways" />
+            )}
             <WeatherLegend state={weather} />
             <ScaleBar camera={camera} />
           </>

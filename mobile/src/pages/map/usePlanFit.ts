@@ -10,7 +10,7 @@ import type { ShownPlan } from './useShownPlan';
 export function usePlanFit(
   { plan, openRequest }: ShownPlan,
   controls: CameraControls,
-  insets: Insets,
+  insetOptions: readonly Insets[],
   followMode: FollowMode,
 ): () => void {
   function fitPlan(): void {
@@ -19,7 +19,7 @@ export function usePlanFit(
     const { alternate } = plan.airports;
     controls.fitPositions(
       sampleGreatCircles([...plan.waypoints, ...(alternate ? [alternate] : [])]),
-      insets,
+      insetOptions,
     );
   }
 

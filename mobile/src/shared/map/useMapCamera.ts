@@ -36,7 +36,8 @@ export interface CameraControls {
   centerOn(position: Position, insets: Insets, minZoom?: number): void;
   /** Like `centerOn`, but only if `position` is not already inside `insets`. */
   revealPosition(position: Position, insets: Insets): void;
-  fitPositions(positions: readonly Position[], insets: Insets): void;
+  /** Shows all of `positions` inside whichever of `insetOptions` allows the closest view. */
+  fitPositions(positions: readonly Position[], insetOptions: readonly Insets[]): void;
   zoomBy(zoomDelta: number, insets: Insets): void;
   /** Records a move that the painter has made by itself. */
   recordCamera(camera: Camera): void;
@@ -66,6 +67,8 @@ export function useMapCamera(size: Size, initialCamera: Camera): MapCamera {
   });
 
   const controls = useMemo((): CameraControls => {
+    const fitZoomLimits = { minZoom: computeMinZoom(size), maxZoom: MAX_FIT_ZOOM };
+
     function moveCamera(getCamera: (current: Camera) => Camera): void {
       setState((state) => {
         const camera = unwrapCamera(getCamera(state.current), state.current);
@@ -82,13 +85,11 @@ export function useMapCamera(size: Size, initialCamera: Camera): MapCamera {
           const frame = { size, insets };
           return isInsideFrame(point, frame) ? camera : centerCamera(position, camera.zoom, frame);
         }),
-      fitPositions: (positions, insets) =>
+      fitPositions: (positions, insetOptions) =>
         moveCamera(() =>
-          fitCamera(
-            positions,
-            { size, insets },
-            { minZoom: computeMinZoom(size), maxZoom: MAX_FIT_ZOOM },
-          ),
+          insetOptions
+            .map((insets) => fitCamera(positions, { size, insets }, fitZoomLimits))
+            .reduce((closest, camera) => (camera.zoom > closest.zoom ? camera : closest)),
         ),
       zoomBy: (zoomDelta, insets) =>
         moveCamera((camera) =>

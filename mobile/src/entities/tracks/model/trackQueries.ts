@@ -59,9 +59,13 @@ export function useOceanTracks(system: TrackSystem, now: Date): OceanTracks {
     () => selectOceanTracks({ catalog: catalog.data, latestFeed, isLoading }, system, now),
     [catalog.data, latestFeed, isLoading, system, now],
   );
+  const allTracks = useMemo(
+    () => (catalog.data ? listAvailableTracks(catalog.data, now) : []),
+    [catalog.data, now],
+  );
   return {
     state,
-    allTracks: catalog.data ? listAvailableTracks(catalog.data, now) : [],
+    allTracks,
     refresh: () => Promise.all([refetch(), catalog.refetch()]),
   };
 }

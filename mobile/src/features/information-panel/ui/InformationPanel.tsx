@@ -41,7 +41,7 @@ export function InformationPanel(props: InformationPanelProps): ReactElement | n
 
   if (!isOpen) return null;
   return (
-    <PassthroughView className="absolute inset-y-0 w-full max-w-column self-center">
+    <PassthroughView className="absolute bottom-0 h-full w-full max-w-column self-center">
       <BottomSheet
         snapPoints={SNAP_POINTS}
         enableDynamicSizing={false}

@@ -7,11 +7,12 @@ import { View } from 'react-native';
 import { WaypointSymbol, type MapPoint } from '@/entities/map';
 import { useSettings } from '@/entities/settings';
 import { useServices } from '@/shared/services';
-import { EmptyState, ErrorState, ListRow, Sheet, Text, TextField } from '@/shared/ui';
+import { EmptyState, ErrorState, ListRow, Sheet, Skeleton, Text, TextField } from '@/shared/ui';
 
 import { searchPoints } from '../model/searchPoints';
 
 const MAX_SEARCH_LENGTH = 60;
+const SKELETON_HEIGHTS = [36, 36, 36];
 
 interface MapSearchSheetProps {
   /** Navpoints that share an ident are listed by their distance from here. */
@@ -28,6 +29,7 @@ export function MapSearchSheet({ origin, onSelect, onClose }: MapSearchSheetProp
   const {
     data: results,
     isError,
+    isFetching,
     isPlaceholderData,
     refetch,
   } = useQuery({
@@ -65,6 +67,7 @@ export function MapSearchSheet({ origin, onSelect, onClose }: MapSearchSheetProp
       {isBlank && (
         <Text color="quiet">Type a code, city or name, such as EGLL, Tokyo or MALOT.</Text>
       )}
+      {!isBlank && isFetching && !results?.length && <Skeleton heights={SKELETON_HEIGHTS} />}
       {!isBlank && isError && (
         <ErrorState
           title="Search failed"

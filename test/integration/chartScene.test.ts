@@ -1,3 +1,4 @@
+import { computeTrueCourseDeg, interpolatePosition } from '@thirty-west/core/geo';
 import { createDirectPoint } from '@thirty-west/core/route';
 import { describe, expect, test } from 'vitest';
 
@@ -120,6 +121,14 @@ describe('at the antimeridian', () => {
     const coordinates = airwayPath.match(/-?[\d.]+/g).map((text) => Math.abs(Number(text)));
     expect(Math.max(...coordinates)).toBeLessThan(1500);
   });
+});
+
+test('a long leg is named inside the view, along its local course', async () => {
+  const route = [createDirectPoint(KENNEDY), { ...createDirectPoint(MALOT), via: 'NATV' }];
+  const position = interpolatePosition(KENNEDY, MALOT, 0.2);
+  const { labels } = await buildView(position, 9, { route, airwayLayer: null });
+  const { rotationDeg } = labels.find(({ text }) => text === 'NATV');
+  expect(Math.abs(rotationDeg + 90 - computeTrueCourseDeg(position, MALOT))).toBeLessThan(1);
 });
 
 describe('the selected point', () => {

@@ -41,3 +41,35 @@ export async function waitForWeatherTiles(page: Page, layer: string) {
     );
   }, `/weather/tiles/${layer}/`);
 }
+
+/** The centre of a label on the screen, once the map has stopped moving. */
+export async function getLabelCenter(page: Page, text: string) {
+  let center = { x: Infinity, y: Infinity };
+  await expect(async () => {
+    const previousCenter = center;
+    center = await getMapLabel(page, text).evaluate(async (label) => {
+      await new Promise(requestAnimationFrame);
+      await new Promise(requestAnimationFrame);
+      const { x, y, width, height } = label.getBoundingClientRect();
+      return { x: x + width / 2, y: y + height / 2 };
+    });
+    expect(center).toEqual(previousCenter);
+  }).toPass({ intervals: [50], timeout: 15_000 });
+  return center;
+}
+
+/** Taps the airport symbol that is nearest to the label `icao`. */
+export async function tapMapAirport(page: Page, icao: string) {
+  const label = await getLabelCenter(page, icao);
+  // All symbols of one kind share a path, in which each starts with an absolute move to its centre.
+  const centers = await page
+    .getByTestId('map-symbol-chart-airport')
+    .evaluate((path: SVGPathElement) =>
+      Array.from(path.getAttribute('d')!.matchAll(/M([\d.]+) ([\d.]+)/g), ([, x, y]) =>
+        new DOMPoint(Number(x), Number(y)).matrixTransform(path.getScreenCTM()!).toJSON(),
+      ),
+    );
+  const getDistance = ({ x, y }: DOMPoint) => Math.hypot(x - label.x, y - label.y);
+  const [{ x, y }] = centers.sort((left, right) => getDistance(left) - getDistance(right));
+  await page.touchscreen.tap(x, y);
+}

@@ -1,4 +1,4 @@
-export { DEFAULT_MAP_LAYERS, type MapLayers } from './model/mapLayers';
+export { useMapLayers, type MapLayers } from './model/useMapLayers';
 export { AirwayLayerButton } from './ui/AirwayLayerButton';
 export { LayerChips } from './ui/LayerChips';
 export { PlanPill } from './ui/PlanPill';

@@ -1,16 +1,16 @@
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { Position } from '@thirty-west/core/geo';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { findPointAt, selectChartDetail, type MapPoint } from '@/entities/map';
 import { InformationPanel, useInformationPanel } from '@/features/information-panel';
 import {
   AirwayLayerButton,
-  DEFAULT_MAP_LAYERS,
   LayerChips,
   PlanPill,
   ScaleBar,
+  useMapLayers,
 } from '@/features/map-controls';
 import { MapSearch } from '@/features/map-search';
 import {
@@ -31,7 +31,7 @@ import { useMapScene } from './useMapScene';
 import { usePlanFit } from './usePlanFit';
 import type { ShownPlan } from './useShownPlan';
 
-const INITIAL_CAMERA = { ...projectToWorld({ lat: 36, lon: -33 }), zoom: 1.25 };
+const INITIAL_CAMERA = { ...projectToWorld({ lat: 46, lon: -36 }), zoom: 1.25 };
 /** Close enough for fixes, airway names and frequencies. */
 const SEARCH_RESULT_ZOOM = 7;
 
@@ -40,7 +40,7 @@ export function MapScreen({ size, ...shownPlan }: ShownPlan & { size: Size }): R
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const tabBarHeight = useBottomTabBarHeight();
-  const [layers, setLayers] = useState(DEFAULT_MAP_LAYERS);
+  const [layers, updateLayers] = useMapLayers(plan?.cruiseFt);
   const panel = useInformationPanel();
   const weather = useWeatherLayer(layers.weatherLayer);
   const aircraft = useTrackedAircraft();
@@ -60,7 +60,7 @@ export function MapScreen({ size, ...shownPlan }: ShownPlan & { size: Size }): R
     panel.point ? [panelInsets] : routeInsetOptions,
     followMode,
   );
-  const scene = useMapScene(viewport, { plan, layers, selectedPoint: panel.point });
+  const { scene, hasFailed } = useMapScene(viewport, { plan, layers, selectedPoint: panel.point });
   const hasHiddenAirways =
     layers.hasEnroute && !selectChartDetail(camera.zoom, layers.airwayLayer).airwayLayer;
 
@@ -114,11 +114,14 @@ export function MapScreen({ size, ...shownPlan }: ShownPlan & { size: Size }): R
             )}
           </>
         }
-        chips={<LayerChips layers={layers} onChange={setLayers} />}
+        chips={<LayerChips layers={layers} onChange={updateLayers} />}
         notes={
           <>
             {hasHiddenAirways && weather.kind === 'off' && (
               <Badge tone="overlay" label="Zoom in for airways" />
+            )}
+            {hasFailed && (
+              <Badge tone="danger" icon="alert-circle" label="Couldn’t load chart data" />
             )}
             <WeatherLegend state={weather} />
             <ScaleBar camera={camera} />
@@ -129,7 +132,7 @@ export function MapScreen({ size, ...shownPlan }: ShownPlan & { size: Size }): R
             {layers.hasEnroute && (
               <AirwayLayerButton
                 value={layers.airwayLayer}
-                onChange={(airwayLayer) => setLayers({ ...layers, airwayLayer })}
+                onChange={(airwayLayer) => updateLayers({ airwayLayer })}
               />
             )}
             {plan && <IconButton label="Show the whole route" icon="scan" onPress={fitPlan} />}

@@ -3,7 +3,7 @@ import type { FlightPlan } from '@thirty-west/core/plan';
 import { createAirportPoint } from '@thirty-west/core/route';
 import { useMemo } from 'react';
 
-import { useChartScene, type ChartContent, type ChartScene } from '@/entities/map';
+import { useChartScene, type ChartContent, type ChartSceneState } from '@/entities/map';
 import { createChartTrack, useOceanTracks } from '@/entities/tracks';
 import type { MapLayers } from '@/features/map-controls';
 import type { Viewport } from '@/shared/map/model';
@@ -28,7 +28,7 @@ function listCurrentTracks(tracks: ResolvedTrack[], now: Date): ChartContent['tr
 export function useMapScene(
   viewport: Viewport,
   { plan, layers, selectedPoint }: MapSceneInput,
-): ChartScene {
+): ChartSceneState {
   const now = useNow(TRACK_STATUS_INTERVAL_MS);
   const { allTracks } = useOceanTracks('NAT', now);
   const airwayLayer = layers.hasEnroute ? layers.airwayLayer : null;

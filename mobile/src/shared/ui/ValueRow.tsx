@@ -21,7 +21,7 @@ export function ValueRow({
   const weight = isEmphasized ? 'bold' : 'regular';
   const color = isEmphasized ? 'text' : 'secondary';
   return (
-    <View accessible className="min-h-xxxl flex-row items-center justify-between gap-md">
+    <View accessible className="min-h-xxxl flex-row items-center justify-between gap-md py-xs">
       <Text weight={weight} color={color} className="shrink">
         {label}
       </Text>

@@ -2,6 +2,7 @@ import { interpolatePosition, RADIANS_PER_DEGREE, type Position } from '@thirty-
 import type { AirwaySegment } from '@thirty-west/core/navdata';
 
 import {
+  computeDistancePx,
   computeGreatCircleStepDeg,
   sampleGreatCircle,
   type Label,
@@ -20,7 +21,7 @@ export interface NamedLeg extends LabelContent {
 
 const MIN_LABELLED_LEG_PX = 64;
 /** A leg longer than this repeats its name, so that one copy is always in view. */
-const LABEL_INTERVAL_PX = 360;
+const LABEL_INTERVAL_PX = 440;
 /** Below this zoom airways are dense, and are drawn fainter. */
 const FULL_STRENGTH_ZOOM = 5.75;
 
@@ -32,22 +33,36 @@ export function buildAirwayLines(segments: readonly AirwaySegment[], zoom: numbe
   };
 }
 
-/** Writes the leg's name on its line, upright. */
+/** Writes the leg's name upright on its midpoint. A long leg is labelled as two halves. */
 export function placeLegLabels(
   leg: NamedLeg,
   layout: LabelLayout,
-  { projectPosition }: Projection,
+  projection: Projection,
 ): Label[] {
+  const { projectPosition, size } = projection;
   const [start, end] = [projectPosition(leg.from), projectPosition(leg.to)];
-  const lengthPx = Math.hypot(end.x - start.x, end.y - start.y);
-  if (lengthPx < MIN_LABELLED_LEG_PX) return [];
+  if (computeDistancePx(start, end) < MIN_LABELLED_LEG_PX) return [];
 
-  const rotationDeg = Math.round(
-    Math.atan((end.y - start.y) / (end.x - start.x)) / RADIANS_PER_DEGREE,
+  const midpoint = interpolatePosition(leg.from, leg.to, 0.5);
+  const center = projectPosition(midpoint);
+  // On the far side of the world, one end is projected into another copy of it.
+  const lengthPx = 2 * Math.min(computeDistancePx(start, center), computeDistancePx(center, end));
+  const distanceToCanvasPx = Math.max(
+    -center.x,
+    -center.y,
+    center.x - size.width,
+    center.y - size.height,
   );
-  const labelCount = Math.ceil(lengthPx / LABEL_INTERVAL_PX);
-  return Array.from({ length: labelCount }, (_, index) => (index + 0.5) / labelCount).flatMap(
-    (fraction) =>
-      layout.placeLabelAt(interpolatePosition(leg.from, leg.to, fraction), leg, rotationDeg) ?? [],
-  );
+  if (distanceToCanvasPx > lengthPx) return [];
+
+  if (lengthPx > LABEL_INTERVAL_PX) {
+    const halves = [
+      { ...leg, to: midpoint },
+      { ...leg, from: midpoint },
+    ];
+    return halves.flatMap((half) => placeLegLabels(half, layout, projection));
+  }
+  const rotationDeg = Math.atan((end.y - start.y) / (end.x - start.x)) / RADIANS_PER_DEGREE;
+  const label = layout.placeLabelAt(midpoint, leg, Math.round(rotationDeg));
+  return label ? [label] : [];
 }

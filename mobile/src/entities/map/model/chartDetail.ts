@@ -7,6 +7,7 @@ export interface ChartDetail {
   airportSizes: AirportSummary['size'][];
   navpointKinds: NavpointKind[];
   airwayLayer: AirwayLayer | null;
+  hasTrackNames: boolean;
   hasTrackPoints: boolean;
   hasRouteAirwayNames: boolean;
   hasAirwayNames: boolean;
@@ -17,6 +18,7 @@ const MIN_ZOOMS = {
   airports: { LARGE: 0, MEDIUM: 5.25, SMALL: 7.25 },
   navpoints: { VOR: 5.25, NDB: 6.75, FIX: 6.25 },
   airways: { HIGH: 4.25, LOW: 4.75 },
+  trackNames: 2.25,
   trackPoints: 3.25,
   routeAirwayNames: 3.25,
   airwayNames: 6.25,
@@ -35,6 +37,7 @@ export function selectChartDetail(zoom: number, airwayLayer: AirwayLayer | null)
       (kind) => kind !== 'FIX' || airwayLayer !== null,
     ),
     airwayLayer: airwayLayer && zoom >= MIN_ZOOMS.airways[airwayLayer] ? airwayLayer : null,
+    hasTrackNames: zoom >= MIN_ZOOMS.trackNames,
     hasTrackPoints: zoom >= MIN_ZOOMS.trackPoints,
     hasRouteAirwayNames: zoom >= MIN_ZOOMS.routeAirwayNames,
     hasAirwayNames: zoom >= MIN_ZOOMS.airwayNames,

@@ -12,7 +12,7 @@ import {
 import type { ChartDetail } from './chartDetail';
 import { CHART_SYMBOLS, LABEL_STYLES, ROUTE_SYMBOLS, SYMBOLS } from './chartStyles';
 import { formatNavaidFrequency } from './pointText';
-import type { MapPoint } from './mapPoint';
+import { isSamePoint, type MapPoint } from './mapPoint';
 import type { NavFeatures } from './navFeatures';
 
 /** A point that is drawn, with its label, if there is room for it. It is also its own marker. */
@@ -44,6 +44,12 @@ const BESIDE_FALLING_LINE: Point[] = [
 /** Extra room for each symbol as the chart zooms out, which keeps an overview uncluttered. */
 function computeOverviewSpacingPx(zoom: number): number {
   return clamp(12 * (6.75 - zoom), 0, 30);
+}
+
+/** "LON 113.60" */
+function formatIdentWithFrequency(navpoint: Navpoint): string {
+  const frequency = formatNavaidFrequency(navpoint);
+  return frequency ? `${navpoint.ident} ${frequency.value}` : navpoint.ident;
 }
 
 export function createPlainChartPoint(point: MapPoint): ChartPoint {
@@ -85,15 +91,18 @@ export function listRouteEndPoints(route: readonly RoutePoint[]): ChartPoint[] {
 export function listRoutePoints(
   route: readonly RoutePoint[],
   { projectPosition }: Projection,
+  frequencySources: readonly Navpoint[],
 ): ChartPoint[] {
+  const navaids = frequencySources.filter(({ freq }) => freq !== null);
   const points = route.slice(1, -1).map((point, previousIndex): ChartPoint => {
     const previous = projectPosition(route[previousIndex] ?? point);
     const next = projectPosition(route[previousIndex + 2] ?? point);
+    const navaid = navaids.find((candidate) => isSamePoint(candidate, point));
     const isRising = (next.x - previous.x) * (next.y - previous.y) < 0;
     return {
       position: point,
       symbol: ROUTE_SYMBOLS[point.kind],
-      text: point.ident,
+      text: navaid ? formatIdentWithFrequency(navaid) : point.ident,
       style: LABEL_STYLES.routePoint,
       spacingPx: ROUTE_POINT_SPACING_PX,
       labelDirections: isRising ? BESIDE_RISING_LINE : BESIDE_FALLING_LINE,
@@ -129,16 +138,13 @@ export function listNavPoints(
     if (!detail.navpointKinds.includes(kind)) return [];
     return features.navpoints
       .filter((navpoint) => navpoint.kind === kind)
-      .map((navpoint) => {
-        const frequency = detail.hasFrequencies ? formatNavaidFrequency(navpoint) : null;
-        return {
-          position: navpoint,
-          symbol: CHART_SYMBOLS[kind],
-          text: frequency ? `${navpoint.ident} ${frequency.value}` : navpoint.ident,
-          style: NAVPOINT_LABEL_STYLES[kind],
-          spacingPx: NAVPOINT_SPACINGS_PX[kind] + overviewSpacingPx,
-        };
-      });
+      .map((navpoint) => ({
+        position: navpoint,
+        symbol: CHART_SYMBOLS[kind],
+        text: detail.hasFrequencies ? formatIdentWithFrequency(navpoint) : navpoint.ident,
+        style: NAVPOINT_LABEL_STYLES[kind],
+        spacingPx: NAVPOINT_SPACINGS_PX[kind] + overviewSpacingPx,
+      }));
   }
 
   return [

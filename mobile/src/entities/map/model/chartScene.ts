@@ -44,8 +44,7 @@ export interface ChartScene extends Scene {
   points: MapPoint[];
 }
 
-function buildRouteLines({ route, alternate }: ChartContent, zoom: number): LineGroup[] {
-  const stepDeg = computeGreatCircleStepDeg(zoom);
+function buildRouteLines({ route, alternate }: ChartContent, stepDeg: number): LineGroup[] {
   const diversion = alternate ? [...route.slice(-1), alternate] : [];
   return [
     { style: LINE_STYLES.alternate, paths: [sampleGreatCircles(diversion, stepDeg)] },
@@ -87,15 +86,16 @@ export function buildChartScene(
   const detail = selectChartDetail(zoom, content.airwayLayer);
   const projection = createMercatorProjection(addOverscan(viewport));
   const layout = createLabelLayout(projection);
-  const detailedTracks = detail.hasTrackPoints ? tracks : [];
 
   const endPoints = listRouteEndPoints(route);
   const routePoints = [
     ...(alternate ? [createPlainChartPoint(alternate)] : []),
-    ...listRoutePoints(route, projection),
+    ...listRoutePoints(route, projection, detail.hasFrequencies ? features.navpoints : []),
   ];
   const otherPoints = [
-    ...detailedTracks.flatMap(({ points }) => points.map(createPlainChartPoint)),
+    ...(detail.hasTrackPoints ? tracks.flatMap(({ points }) => points) : []).map(
+      createPlainChartPoint,
+    ),
     ...listNavPoints(features, detail, zoom),
   ];
   const selection =
@@ -131,16 +131,21 @@ export function buildChartScene(
   placedPoints.forEach(placePointLabel);
   routePoints.forEach(placePoint);
   listRouteLegs(route, detail).forEach(placeLeg);
-  labels.push(...placeTrackLabels(tracks, layout, projection));
-  listTrackLegs(detailedTracks).forEach(placeLeg);
   otherPoints.forEach(placePoint);
+  if (detail.hasTrackPoints) listTrackLegs(tracks).forEach(placeLeg);
+  else if (detail.hasTrackNames) labels.push(...placeTrackLabels(tracks, layout, projection));
   listAirwayLegs(features, detail).forEach(placeLeg);
 
+  const stepDeg = computeGreatCircleStepDeg(zoom);
   return {
     lines: [
       buildAirwayLines(detail.airwayLayer ? features.segments : [], zoom),
-      ...buildTrackLines(tracks),
-      ...buildRouteLines(content, zoom),
+      ...buildTrackLines(
+        tracks,
+        detail.hasTrackNames ? LINE_STYLES.track : LINE_STYLES.faintTrack,
+        stepDeg,
+      ),
+      ...buildRouteLines(content, stepDeg),
     ],
     markers: selectionRing ? [...placedPoints, selectionRing] : placedPoints,
     labels,

@@ -130,6 +130,7 @@ export const LINE_STYLES = {
   airway: { name: 'airway', color: 'airway', widthPx: 0.7, opacity: 0.4, isDashed: false },
   faintAirway: { name: 'airway', color: 'airway', widthPx: 0.6, opacity: 0.28, isDashed: false },
   track: { name: 'track', color: 'airway', widthPx: 1.4, opacity: 1, isDashed: false },
+  faintTrack: { name: 'track', color: 'airway', widthPx: 0.9, opacity: 0.55, isDashed: false },
   mutedTrack: { name: 'muted-track', color: 'quiet', widthPx: 1.2, opacity: 0.6, isDashed: true },
   trail: { name: 'trail', color: 'good', widthPx: 2.5, opacity: 0.9, isDashed: false },
   headingVector: {

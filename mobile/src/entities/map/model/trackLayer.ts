@@ -5,6 +5,7 @@ import {
   type Label,
   type LabelLayout,
   type LineGroup,
+  type LineStyle,
   type Projection,
 } from '@/shared/map/model';
 
@@ -24,12 +25,16 @@ const TONE_STYLES = [
   { tone: 'selected', line: LINE_STYLES.route, label: LABEL_STYLES.routePoint },
 ] as const;
 
-export function buildTrackLines(tracks: readonly ChartTrack[]): LineGroup[] {
+export function buildTrackLines(
+  tracks: readonly ChartTrack[],
+  normalStyle: LineStyle = LINE_STYLES.track,
+  maxStepDeg?: number,
+): LineGroup[] {
   return TONE_STYLES.map(({ tone, line }) => ({
-    style: line,
+    style: tone === 'normal' ? normalStyle : line,
     paths: tracks
       .filter((track) => track.tone === tone)
-      .map(({ points }) => sampleGreatCircles(points)),
+      .map(({ points }) => sampleGreatCircles(points, maxStepDeg)),
   }));
 }
 

@@ -9,7 +9,7 @@ import { PanelContent, type InformationPanelProps } from './PanelContent';
 
 /** The share of its parent's height that the panel covers when it opens. */
 export const PANEL_HEIGHT_FRACTION = 0.5;
-const SNAP_POINTS = [`${PANEL_HEIGHT_FRACTION * 100}%`, '90%'];
+const SNAP_POINTS = [`${PANEL_HEIGHT_FRACTION * 100}%`, '85%'];
 
 function PanelBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={style} className="rounded-t-sheet border border-b-0 border-line bg-page" />;

@@ -1,10 +1,10 @@
 import { WEATHER_LAYERS, type WeatherLayer } from '@thirty-west/core/weather';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Chip } from '@/shared/ui';
 
-import type { MapLayers } from '../model/mapLayers';
+import type { MapLayers } from '../model/useMapLayers';
 
 const WEATHER_LAYER_NAMES: Record<WeatherLayer, string> = {
   precipitation: 'Precipitation',
@@ -14,14 +14,11 @@ const WEATHER_LAYER_NAMES: Record<WeatherLayer, string> = {
 
 interface LayerChipsProps {
   layers: MapLayers;
-  onChange: (layers: MapLayers) => void;
+  onChange: (changes: Partial<MapLayers>) => void;
 }
 
 /** Each chip toggles its layer. At most one weather layer is on. */
-export const LayerChips = memo(function LayerChips({
-  layers,
-  onChange,
-}: LayerChipsProps): ReactElement {
+export function LayerChips({ layers, onChange }: LayerChipsProps): ReactElement {
   const { hasEnroute, hasTracks, weatherLayer } = layers;
   return (
     <ScrollView
@@ -32,23 +29,21 @@ export const LayerChips = memo(function LayerChips({
       <Chip
         label="Enroute"
         isSelected={hasEnroute}
-        onPress={() => onChange({ ...layers, hasEnroute: !hasEnroute })}
+        onPress={() => onChange({ hasEnroute: !hasEnroute })}
       />
       {WEATHER_LAYERS.map((layer) => (
         <Chip
           key={layer}
           label={WEATHER_LAYER_NAMES[layer]}
           isSelected={layer === weatherLayer}
-          onPress={() =>
-            onChange({ ...layers, weatherLayer: layer === weatherLayer ? null : layer })
-          }
+          onPress={() => onChange({ weatherLayer: layer === weatherLayer ? null : layer })}
         />
       ))}
       <Chip
         label="Oceanic tracks"
         isSelected={hasTracks}
-        onPress={() => onChange({ ...layers, hasTracks: !hasTracks })}
+        onPress={() => onChange({ hasTracks: !hasTracks })}
       />
     </ScrollView>
   );
-});
+}

@@ -34,6 +34,10 @@ export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
+export function computeDistancePx(from: Point, to: Point): number {
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}
+
 export function computeBounds(points: readonly Point[]): Bounds {
   const bounds = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
   for (const { x, y } of points) {
@@ -85,7 +89,7 @@ export function findTapTarget<Candidate extends { point: Point }>(
   let nearest: Candidate | null = null;
   let nearestDistancePx = TAP_RADIUS_PX;
   for (const candidate of candidates) {
-    const distancePx = Math.hypot(candidate.point.x - tap.x, candidate.point.y - tap.y);
+    const distancePx = computeDistancePx(candidate.point, tap);
     if (distancePx < nearestDistancePx) [nearest, nearestDistancePx] = [candidate, distancePx];
   }
   return nearest;

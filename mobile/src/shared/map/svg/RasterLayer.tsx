@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { Image } from 'react-native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { Image, type ImageProps } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import type { RasterOverlay } from '../mapPainter';
@@ -10,6 +10,20 @@ interface RasterLayerProps {
   raster: RasterOverlay;
   viewport: Viewport;
   liveCamera: SharedValue<Camera>;
+}
+
+const RETRY_DELAY_MS = 10_000;
+
+function RetryingImage({
+  onTileError,
+  ...imageProps
+}: ImageProps & Pick<RasterOverlay, 'onTileError'>): ReactElement {
+  const [attempt, setAttempt] = useState(0);
+  const handleError = useCallback(() => {
+    onTileError();
+    setTimeout(() => setAttempt((count) => count + 1), RETRY_DELAY_MS);
+  }, [onTileError]);
+  return <Image key={attempt} onError={handleError} {...imageProps} />;
 }
 
 /** Tiles are laid out from a fixed origin, so that a pan leaves the loaded ones mounted. */
@@ -33,7 +47,7 @@ function TileGrid({
   return (
     <WorldLayer viewport={{ camera, size: { width: 0, height: 0 } }} liveCamera={liveCamera}>
       {listTiles(viewport, tileZoom).map(({ column, x, y }) => (
-        <Image
+        <RetryingImage
           key={`${column}/${y}`}
           testID="map-raster-tile"
           source={{
@@ -42,7 +56,7 @@ function TileGrid({
               .replace('{x}', `${x}`)
               .replace('{y}', `${y}`),
           }}
-          onError={onTileError}
+          onTileError={onTileError}
           style={{
             position: 'absolute',
             left: (column - origin.column) * tileSizePx,

@@ -19,6 +19,9 @@ export function SvgMapPainter(props: MapPainterProps): ReactElement {
   const projection = useMemo(() => createMercatorProjection(canvas), [canvas]);
   const liveProjection = useMemo(() => addPathCache(projection), [projection]);
 
+  // Each layer is a large bitmap, so the basemap has its own only when a raster lies over it.
+  const basemap = <BasemapPaths projection={projection} />;
+
   // A new camera mounts a new layer, so that its content and its transform change in one frame.
   const renderLayer = (name: string, paths: ReactElement): ReactElement => (
     <WorldLayer
@@ -41,9 +44,15 @@ export function SvgMapPainter(props: MapPainterProps): ReactElement {
         className="flex-1 overflow-hidden bg-sea"
         {...wheelProps}
       >
-        {renderLayer('basemap', <BasemapPaths projection={projection} />)}
+        {raster && renderLayer('basemap', basemap)}
         {raster && <RasterLayer raster={raster} viewport={canvas} liveCamera={liveCamera} />}
-        {renderLayer('scene', <ScenePaths scene={scene} projection={projection} />)}
+        {renderLayer(
+          'scene',
+          <>
+            {!raster && basemap}
+            <ScenePaths scene={scene} projection={projection} />
+          </>,
+        )}
         {liveScene !== EMPTY_SCENE &&
           renderLayer('live', <ScenePaths scene={liveScene} projection={liveProjection} />)}
       </View>

@@ -10,14 +10,14 @@ import { webSocketBridgeClient } from '@/shared/bridge';
 import { zeroconfDiscovery } from '@/shared/bridge/zeroconfDiscovery';
 import { systemFileSharing } from '@/shared/device/systemFileSharing';
 import { createMapboxPainter } from '@/shared/map/mapbox/createMapboxPainter';
-import { createUserDatabase } from '@/shared/storage';
+import { copyAndOpenAssetDatabase, createUserDatabase } from '@/shared/storage';
 
 const buildSettings: { backendUrl?: string; mapboxToken?: string } =
   Constants.expoConfig?.extra ?? {};
 
 registerRootComponent(
   createApp({
-    ...createNavServices(createWorkletSearchThread()),
+    ...createNavServices(copyAndOpenAssetDatabase, createWorkletSearchThread()),
     clock: systemClock,
     backend: createBackendClient(buildSettings.backendUrl),
     userDatabase: createUserDatabase(),

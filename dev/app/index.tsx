@@ -10,6 +10,7 @@ import { webSocketBridgeClient } from '@/shared/bridge';
 import { createUserDatabase } from '@/shared/storage';
 
 import { downloadFileSharing } from './downloadFileSharing';
+import { openAssetDatabaseInMemory } from './openAssetDatabaseInMemory';
 import { PreviewFrame } from './PreviewFrame';
 import { createWorkerSearchThread } from './search/createWorkerSearchThread';
 import { createStandInDiscovery } from './standInDiscovery';
@@ -22,7 +23,7 @@ const userDatabase = createUserDatabase();
 Object.assign(globalThis, { userDatabase });
 
 const App = createApp({
-  ...createNavServices(createWorkerSearchThread()),
+  ...createNavServices(openAssetDatabaseInMemory, createWorkerSearchThread()),
   clock: systemClock,
   backend: createBackendClient(pageParams.get('backend') ?? process.env.EXPO_PUBLIC_BACKEND_URL),
   userDatabase: { ...userDatabase, execute: injectStorageFault(userDatabase.execute) },

@@ -1,16 +1,13 @@
-import type { SqlQuery } from '@thirty-west/core/navdata';
-import { importDatabaseFromAssetAsync, openDatabaseAsync } from 'expo-sqlite';
+import { importDatabaseFromAssetAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-import { createLazyConnection } from './connection';
+/** Opens a read-only database that ships in the app. */
+export type OpenAssetDatabase = (asset: {
+  fileName: string;
+  assetId: number;
+}) => Promise<SQLiteDatabase>;
 
-/**
- * Queries a read-only database that ships in the app. It is copied out of the bundle on the first
- * use after each launch, so neither an app update nor an interrupted copy can leave a stale file.
- */
-export function createAssetDatabaseQuery(fileName: string, assetId: number): SqlQuery {
-  const getConnection = createLazyConnection(async () => {
-    await importDatabaseFromAssetAsync(fileName, { assetId, forceOverwrite: true });
-    return openDatabaseAsync(fileName);
-  });
-  return async (sql, params) => (await getConnection()).getAllAsync(sql, params);
-}
+/** Copies on every launch, so neither an app update nor an interrupted copy leaves a stale file. */
+export const copyAndOpenAssetDatabase: OpenAssetDatabase = async ({ fileName, assetId }) => {
+  await importDatabaseFromAssetAsync(fileName, { assetId, forceOverwrite: true });
+  return openDatabaseAsync(fileName);
+};

@@ -1,4 +1,5 @@
 export * from './assetDatabase';
+export * from './connection';
 export * from './storedDocument';
 export * from './useStoredDocument';
 export * from './userDatabase';

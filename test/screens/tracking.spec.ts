@@ -25,7 +25,7 @@ test('tracking a plan', async ({ page, bridge }) => {
   await getButton(page, 'Show the whole route').click();
   await captureScreen(page, 'tracking-whole-route');
 
-  await getButton(page, 'Follow the aircraft').click();
+  await getButton(page, 'Follow aircraft').click();
   bridge.stopStream();
   await expect(page.getByTestId('tracking-bar-state')).toHaveText('Lost');
   await captureScreen(page, 'tracking-lost');

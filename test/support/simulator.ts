@@ -7,7 +7,7 @@ import { getTextbox } from './planning.ts';
 
 export const SAMPLE_TIMEOUT_MS = 10_000;
 export const RETRY_INTERVAL_MS = 5000;
-const STREAM_INTERVAL_MS = 250;
+const STREAM_INTERVAL_MS = 500;
 
 /** A stand-in bridge that repeats a state, so that a slow test never sees a timeout by accident. */
 export async function startTestBridge() {

@@ -124,6 +124,9 @@ export function MapScreen({ size, ...shownPlan }: ShownPlan & { size: Size }): R
               <Badge tone="danger" icon="alert-circle" label="Couldn’t load chart data" />
             )}
             <WeatherLegend state={weather} />
+            {aircraft && !followMode.isFollowing && (
+              <FollowButton onPress={followMode.startFollowing} />
+            )}
             <ScaleBar camera={camera} />
           </>
         }
@@ -146,7 +149,6 @@ export function MapScreen({ size, ...shownPlan }: ShownPlan & { size: Size }): R
               icon="remove"
               onPress={() => controls.zoomBy(-1, visibleInsets)}
             />
-            {aircraft && <FollowButton {...followMode} />}
           </>
         }
       />

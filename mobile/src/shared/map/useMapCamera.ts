@@ -5,6 +5,7 @@ import {
   addOverscan,
   centerCamera,
   computeMinZoom,
+  computeOffsetPx,
   computeWorldSizePx,
   createMercatorProjection,
   fitCamera,
@@ -21,6 +22,8 @@ import {
 } from './model';
 
 const MAX_FIT_ZOOM = 8;
+/** A followed aircraft usually moves less than this in a second, which is not worth an animation. */
+const MIN_MOVE_PX = 0.75;
 
 interface CameraState {
   /** Where the camera is, or is about to arrive. */
@@ -59,6 +62,11 @@ function applyCamera(state: CameraState, camera: Camera, size: Size): CameraStat
   return { ...state, current: camera, drawn: requiresRedraw ? camera : state.drawn };
 }
 
+function isNegligibleMove(from: Camera, to: Camera): boolean {
+  const offset = computeOffsetPx(from, to);
+  return hasSameZoom(from, to) && Math.hypot(offset.x, offset.y) < MIN_MOVE_PX;
+}
+
 export function useMapCamera(size: Size, initialCamera: Camera): MapCamera {
   const [{ current, drawn, target }, setState] = useState<CameraState>({
     current: initialCamera,
@@ -72,6 +80,7 @@ export function useMapCamera(size: Size, initialCamera: Camera): MapCamera {
     function moveCamera(getCamera: (current: Camera) => Camera): void {
       setState((state) => {
         const camera = unwrapCamera(getCamera(state.current), state.current);
+        if (isNegligibleMove(state.current, camera)) return state;
         return { ...applyCamera(state, camera, size), target: camera };
       });
     }

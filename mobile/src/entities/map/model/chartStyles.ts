@@ -132,7 +132,8 @@ export const LINE_STYLES = {
   track: { name: 'track', color: 'airway', widthPx: 1.4, opacity: 1, isDashed: false },
   faintTrack: { name: 'track', color: 'airway', widthPx: 0.9, opacity: 0.55, isDashed: false },
   mutedTrack: { name: 'muted-track', color: 'quiet', widthPx: 1.2, opacity: 0.6, isDashed: true },
-  trail: { name: 'trail', color: 'good', widthPx: 2.5, opacity: 0.9, isDashed: false },
+  // Translucent, because it is drawn over the route and its labels.
+  trail: { name: 'trail', color: 'good', widthPx: 7, opacity: 0.35, isDashed: false },
   headingVector: {
     name: 'heading-vector',
     color: 'text',

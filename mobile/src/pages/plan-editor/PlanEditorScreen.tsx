@@ -1,11 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { MutationStatus } from '@tanstack/react-query';
-import {
-  checkRoute,
-  generateRoute,
-  type DraftRoute,
-  type RouteProposal,
-} from '@thirty-west/core/plan';
+import { checkRoute, generateRoute, type RouteProposal } from '@thirty-west/core/plan';
 import { useRef, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';

@@ -18,13 +18,15 @@ import { injectStorageFault } from './storageFaults';
 
 /** Browser tests name their own server with `?backend=`, and the bridge to list with `?discovery=`. */
 const pageParams = new URLSearchParams(location.search);
+/** `?now=` stops the clock at an ISO time. Playwright's own clock breaks date-fns' UTC dates. */
+const fixedTime = pageParams.get('now');
 const userDatabase = createUserDatabase();
 // For inspecting and seeding stored data from the console or a test.
 Object.assign(globalThis, { userDatabase });
 
 const App = createApp({
   ...createNavServices(openAssetDatabaseInMemory, createWorkerSearchThread()),
-  clock: systemClock,
+  clock: fixedTime === null ? systemClock : { now: () => new Date(fixedTime) },
   backend: createBackendClient(pageParams.get('backend') ?? process.env.EXPO_PUBLIC_BACKEND_URL),
   userDatabase: { ...userDatabase, execute: injectStorageFault(userDatabase.execute) },
   HostedMapPainter: null,

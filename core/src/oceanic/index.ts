@@ -7,6 +7,7 @@ export * from './planning/clearance.ts';
 export { findOceanCrossing, type OceanCrossing } from './planning/crossing.ts';
 export * from './planning/oceanSpan.ts';
 export * from './planning/rankTracks.ts';
+export * from './planning/recommendation.ts';
 export type * from './planning/request.ts';
 export type { UnsuitableReason } from './planning/suitability.ts';
 export * from './planning/trackLevel.ts';

@@ -1,7 +1,8 @@
 import { getSourcedTrackKey, type ResolvedTrack } from '../oceanic/index.ts';
 import type { SearchControl } from '../route/index.ts';
-import { rankTracksForPlan, selectOceanicRoute } from './oceanicRoute.ts';
+import { rankTracksForPlan } from './oceanicRoute.ts';
 import type { PlanningContext, RouteProposal } from './planningContext.ts';
+import { selectOceanicRoute } from './selectOceanicRoute.ts';
 import type { PlanInputs } from './validateDraft.ts';
 
 /** The plan's own copy of its track stands in while that track is not among the loaded ones. */
@@ -31,5 +32,5 @@ export async function generateRoute(
     { ...context, loadTracks: async () => includeTrack(await context.loadTracks(), chosenTrack) },
     control,
   );
-  return selectOceanicRoute(ranking, inputs, chosenTrack, context.now);
+  return selectOceanicRoute({ ranking, inputs, now: context.now }, chosenTrack);
 }

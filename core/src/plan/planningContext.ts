@@ -24,6 +24,8 @@ export interface RouteProposal {
   chosenTrack: ResolvedTrack | null;
   /** Tells the pilot where the proposal differs from what was asked for; otherwise null. */
   note: string | null;
+  /** For a route off the tracks: the fastest track at another departure time, if there is one. */
+  alternative?: RouteProposal;
 }
 
 /** Independent of the route, so that one response serves ranking, editing and saving. */

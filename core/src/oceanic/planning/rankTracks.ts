@@ -11,10 +11,6 @@ import { findOffTrackPath } from './offTrackPath.ts';
 import type { OceanicRequest } from './request.ts';
 import { findUnsuitableReason, type UnsuitableReason } from './suitability.ts';
 import { selectTrackCruiseFt } from './trackLevel.ts';
-import { getTrackStatus, isInWindow } from './trackWindow.ts';
-
-/** A track that takes this much longer than the route off the tracks serves other traffic. */
-const MAX_RECOMMENDED_TIME_RATIO = 1.08;
 
 /** A whole route, flown from airport to airport. */
 interface FlownOption extends OceanRoute {
@@ -24,7 +20,7 @@ interface FlownOption extends OceanRoute {
 }
 
 export type TrackOption = FlownOption & { track: ResolvedTrack; crossingAt: Date };
-export type OffTrackOption = FlownOption & { track: null };
+type OffTrackOption = FlownOption & { track: null };
 export type OceanicOption = TrackOption | OffTrackOption;
 
 export interface TrackRanking {
@@ -92,21 +88,4 @@ export async function rankTracks(
     offTrackOption: options.find((option): option is OffTrackOption => option.track === null)!,
     unsuitableTracks,
   };
-}
-
-/** The fastest track that has not expired and whose window holds the flight's crossing. */
-export function findFastestTrack({ trackOptions }: TrackRanking, now: Date): TrackOption | null {
-  const isUsable = ({ track, crossingAt }: TrackOption): boolean =>
-    isInWindow(track, crossingAt) && getTrackStatus(track, now) !== 'EXPIRED';
-  return trackOptions.find(isUsable) ?? null;
-}
-
-/** The fastest track or, when none is usable or near the flight's way, the route off the tracks. */
-export function recommendOption(ranking: TrackRanking, now: Date): OceanicOption {
-  const { offTrackOption } = ranking;
-  const fastestTrack = findFastestTrack(ranking, now);
-  const maxEteMin = offTrackOption.flight.fuel.eteMin * MAX_RECOMMENDED_TIME_RATIO;
-  return fastestTrack && fastestTrack.flight.fuel.eteMin <= maxEteMin
-    ? fastestTrack
-    : offTrackOption;
 }

@@ -1,7 +1,7 @@
 import { formatIcaoCoordinate, parseCoordinateToken } from '../../geo/index.ts';
 import type { NavDatabase, Navpoint } from '../../navdata/index.ts';
 import { classifyFixToken } from '../fixTokens.ts';
-import type { OceanicTrack, ResolvedTrack } from '../track.ts';
+import { getTrackKey, type OceanicTrack, type ResolvedTrack } from '../track.ts';
 import { findAirwayPath } from './airwayPath.ts';
 import { NO_TRACK_CORRECTIONS, type TrackCorrections, type TypedFix } from './corrections.ts';
 import { selectCandidates, type FixCandidates } from './selectCandidates.ts';
@@ -10,15 +10,19 @@ type FixSource = Pick<NavDatabase, 'findNavpoints' | 'findAirwaySegments'>;
 
 /** Replaces each airway by the fixes on it. An unknown airway stays, and is reported as unplaced. */
 async function expandAirways(
-  fixes: string[],
+  track: OceanicTrack,
   source: FixSource,
-  directAirways: string[],
+  directAirways: TrackCorrections['directAirways'],
 ): Promise<string[]> {
+  const { fixes } = track;
   const expansions = fixes.map(async (token, index) => {
     if (classifyFixToken(token) !== 'AIRWAY') return [token];
     const segments = await source.findAirwaySegments(token);
     const path = findAirwayPath(segments, fixes[index - 1] ?? '', fixes[index + 1] ?? '');
-    return path ?? (directAirways.includes(token) ? [] : [token]);
+    const isDirect = directAirways.some(
+      ({ trackKey, airway }) => trackKey === getTrackKey(track) && airway === token,
+    );
+    return path ?? (isDirect ? [] : [token]);
   });
   return (await Promise.all(expansions)).flat();
 }
@@ -52,7 +56,7 @@ export async function resolveTracks(
   const expandedTracks = await Promise.all(
     tracks.map(async (track) => ({
       track,
-      tokens: await expandAirways(track.fixes, source, directAirways),
+      tokens: await expandAirways(track, source, directAirways),
     })),
   );
   const uniqueTokens = new Set(expandedTracks.flatMap(({ tokens }) => tokens));

@@ -1,4 +1,4 @@
-export { createTrackChoice, getOptionKey } from './model/trackChoice';
+export { createTrackChoice } from './model/trackChoice';
 export * from './model/useCreatePlanningContext';
 export * from './model/useTrackRanking';
 export * from './ui/RankedTracks';

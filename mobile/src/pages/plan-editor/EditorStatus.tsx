@@ -1,14 +1,29 @@
 import type { MutationStatus } from '@tanstack/react-query';
+import { formatDayAndTime, formatTrackName } from '@thirty-west/core/oceanic';
+import type { RouteProposal } from '@thirty-west/core/plan';
 import type { ReactElement } from 'react';
 
-import { usePlanDraftStore } from '@/entities/plan';
+import { applyRouteProposal, usePlanDraftStore } from '@/entities/plan';
 import { GenerationProgress, type GenerationState } from '@/features/edit-route';
-import { Notice } from '@/shared/ui';
+import { useNow } from '@/shared/services';
+import { Notice, type Action } from '@/shared/ui';
 
 interface EditorStatusProps {
   generationState: GenerationState;
   saveStatus: MutationStatus;
   onCancelGeneration: () => void;
+}
+
+function createAlternativeAction(
+  proposal: RouteProposal | undefined,
+  now: Date,
+): Action | undefined {
+  if (!proposal?.route.track || !proposal.inputs.manualDepartAt) return undefined;
+  const departure = formatDayAndTime(proposal.inputs.manualDepartAt, now);
+  return {
+    label: `Depart ${departure} and fly ${formatTrackName(proposal.route.track)}`,
+    onPress: () => applyRouteProposal(proposal),
+  };
 }
 
 /** The progress, error or note that stands above the editor's buttons. */
@@ -18,6 +33,7 @@ export function EditorStatus({
   onCancelGeneration,
 }: EditorStatusProps): ReactElement | null {
   const note = usePlanDraftStore((state) => state.note);
+  const now = useNow();
   if (generationState.kind === 'running') {
     return <GenerationProgress fraction={generationState.fraction} onCancel={onCancelGeneration} />;
   }
@@ -33,5 +49,12 @@ export function EditorStatus({
       />
     );
   }
-  return note === null ? null : <Notice message={note} testID="plan-editor-note" />;
+  if (note === null) return null;
+  return (
+    <Notice
+      message={note.message}
+      action={createAlternativeAction(note.alternative, now)}
+      testID="plan-editor-note"
+    />
+  );
 }

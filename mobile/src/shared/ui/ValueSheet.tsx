@@ -9,20 +9,20 @@ import { FormTextField } from './FormTextField';
 import { Sheet } from './Sheet';
 import type { TextFieldProps } from './TextField';
 
-interface ValueSheetProps<Value> {
+interface ValueSheetProps {
   title: string;
   field: Pick<TextFieldProps, 'label' | 'suffix' | 'placeholder' | 'inputMode'>;
   initialText: string;
   /** Parses the text. The message of its first issue is shown below the field. */
-  schema: z.ZodType<Value, string>;
-  onSubmit: (value: Value) => void;
+  schema: z.ZodType<number, string>;
+  onSubmit: (value: number) => void;
   onClose: () => void;
   /** Returns the value to its default. */
   resetAction?: Action;
 }
 
 /** A sheet for typing one value. It closes itself after either button. */
-export function ValueSheet<Value>({
+export function ValueSheet({
   title,
   field,
   initialText,
@@ -31,7 +31,7 @@ export function ValueSheet<Value>({
   onClose,
   resetAction,
   children,
-}: PropsWithChildren<ValueSheetProps<Value>>): ReactElement {
+}: PropsWithChildren<ValueSheetProps>): ReactElement {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ text: schema })),
     defaultValues: { text: initialText },

@@ -26,10 +26,11 @@ export function buildRouteChart(
   route: readonly Position[],
   tracks: readonly ChartTrack[],
   size: Size,
+  alsoInView: readonly Position[] = [],
 ): { projection: Projection; scene: Scene } {
   const routeLine = { style: LINE_STYLES.route, paths: [sampleGreatCircles(route)] };
   const lines = [...buildTrackLines(tracks), routeLine];
-  const positions = lines.flatMap(({ paths }) => paths.flat());
+  const positions = lines.flatMap(({ paths }) => paths.flat()).concat(alsoInView);
   const projection = fitProjection(positions.length > 0 ? positions : NORTH_ATLANTIC, {
     size,
     insets: INSETS,

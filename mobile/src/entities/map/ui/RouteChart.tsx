@@ -13,6 +13,8 @@ interface RouteChartProps {
   height: number;
   route: readonly Position[];
   tracks?: readonly ChartTrack[];
+  /** Positions that the chart fits without drawing them. */
+  alsoInView?: readonly Position[];
   onPressTrack?: (key: string) => void;
   accessibilityLabel: string;
 }
@@ -25,13 +27,14 @@ export const RouteChart = memo(function RouteChart({
   height,
   route,
   tracks = NO_TRACKS,
+  alsoInView,
   onPressTrack,
   accessibilityLabel,
 }: RouteChartProps): ReactElement {
   const [width, setWidth] = useState(0);
   const chart = useMemo(
-    () => (width > 0 ? buildRouteChart(route, tracks, { width, height }) : null),
-    [route, tracks, width, height],
+    () => (width > 0 ? buildRouteChart(route, tracks, { width, height }, alsoInView) : null),
+    [route, tracks, width, height, alsoInView],
   );
 
   const picture = (

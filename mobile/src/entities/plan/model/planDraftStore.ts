@@ -11,6 +11,10 @@ import { isBefore } from 'date-fns/isBefore';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
+interface DraftNote extends Pick<RouteProposal, 'alternative'> {
+  message: string;
+}
+
 interface PlanDraftState {
   /** Assigned when editing starts, so that saving twice cannot create two plans. */
   planId: string;
@@ -18,7 +22,7 @@ interface PlanDraftState {
   savedPlan: FlightPlan | null;
   draft: PlanDraft;
   /** Tells the pilot about a side effect of the last change. The next change clears it. */
-  note: string | null;
+  note: DraftNote | null;
 }
 
 /** The plan being edited, shared by the editor and the screens that it opens. */
@@ -47,20 +51,24 @@ export function startEditingPlan(plan: FlightPlan): void {
   });
 }
 
-export function updateDraft(changes: Partial<PlanDraft>, note: string | null = null): void {
+export function updateDraft(changes: Partial<PlanDraft>, note: DraftNote | null = null): void {
   usePlanDraftStore.setState(({ draft }) => ({ draft: { ...draft, ...changes }, note }));
 }
 
-export function applyRouteProposal({ inputs, route, chosenTrack, note }: RouteProposal): void {
+export function applyRouteProposal(proposal: RouteProposal): void {
+  const { inputs, route, chosenTrack, note, alternative } = proposal;
   const manualCruiseFt = inputs.isCruiseManual ? inputs.cruiseFt : null;
-  updateDraft({ route, chosenTrack, manualCruiseFt, manualDepartAt: inputs.manualDepartAt }, note);
+  updateDraft(
+    { route, chosenTrack, manualCruiseFt, manualDepartAt: inputs.manualDepartAt },
+    note === null ? null : { message: note, alternative },
+  );
 }
 
 export function applyRouteEdit(route: DraftRoute): void {
   const previousTrack = usePlanDraftStore.getState().draft.route?.track;
   if (!previousTrack || route.track) return updateDraft({ route });
-  const note = `You changed a point of ${formatTrackName(previousTrack)}, so this is now a plain route, filed point by point.`;
-  updateDraft({ route, chosenTrack: null }, note);
+  const message = `You changed a point of ${formatTrackName(previousTrack)}, so this is now a plain route, filed point by point.`;
+  updateDraft({ route, chosenTrack: null }, { message });
 }
 
 /** A flight that is planned again departs now, unless its departure time is still ahead. */

@@ -1,14 +1,10 @@
 import { DIRECTION_NAMES, getTrackStatus, type ResolvedTrack } from '@thirty-west/core/oceanic';
 import { useMemo, type ReactElement } from 'react';
 
-import { RouteChart } from '@/entities/map';
-import { createChartTrack, createTrackCardModel, TrackCard } from '@/entities/tracks';
-import { Card, Section } from '@/shared/ui';
+import { createChartTrack, createTrackCardModel, TrackCard, TrackChart } from '@/entities/tracks';
+import { Section } from '@/shared/ui';
 
 import { groupByDirection, type DirectionGroup } from '../model/directionGroups';
-
-const CHART_HEIGHT = 200;
-const NO_ROUTE = [] as const;
 
 interface TrackListProps {
   tracks: readonly ResolvedTrack[];
@@ -37,15 +33,11 @@ function DirectionSection({
       title={DIRECTION_NAMES[direction]}
       note={tmis.length > 0 ? `TMI ${tmis.join(', ')}` : undefined}
     >
-      <Card padding="none">
-        <RouteChart
-          height={CHART_HEIGHT}
-          route={NO_ROUTE}
-          tracks={chartTracks}
-          onPressTrack={onShowDetails}
-          accessibilityLabel={`Map of the ${DIRECTION_NAMES[direction].toLowerCase()} tracks`}
-        />
-      </Card>
+      <TrackChart
+        tracks={chartTracks}
+        onPressTrack={onShowDetails}
+        accessibilityLabel={`Map of the ${DIRECTION_NAMES[direction].toLowerCase()} tracks`}
+      />
       {cards.map((card) => (
         <TrackCard key={card.key} card={card} onShowDetails={onShowDetails} />
       ))}

@@ -1,7 +1,5 @@
 import {
   describeMissedWindow,
-  describeUnsuitableTrack,
-  DIRECTION_NAMES,
   findFastestTrack,
   findOceanSpan,
   formatCrossingPoint,
@@ -12,7 +10,6 @@ import {
   type OceanicOption,
   type TrackOption,
   type TrackRanking,
-  type TrackSystem,
 } from '@thirty-west/core/oceanic';
 import { formatDuration, formatUtcTime } from '@thirty-west/core/time';
 import { formatCruiseAltitude, formatMass, formatSpeed, type Units } from '@thirty-west/core/units';
@@ -53,51 +50,52 @@ function formatMeanWind({ flight: { meanTailwindKt } }: OceanicOption, units: Un
   return `${meanTailwindKt < 0 ? 'Headwind' : 'Tailwind'} ${formatSpeed(Math.abs(meanTailwindKt), units)}`;
 }
 
+/** "Tailwind 62 kt · 30°W at 02:41Z" */
+function formatWindAndCrossing(option: OceanicOption, crossingPoint: string, units: Units): string {
+  const wind = formatMeanWind(option, units);
+  return option.crossingAt
+    ? `${wind} · ${crossingPoint} at ${formatUtcTime(option.crossingAt)}`
+    : wind;
+}
+
 function createTrackOptionCard(option: TrackOption, context: CardContext): TrackCardModel {
   const { track, crossingAt } = option;
   const { ranking, units, now } = context;
-  const card = createTrackCardModel(track, now);
+  const status = STATUS_BADGES[getTrackStatus(track, now)].label;
   const isFastest = option === findFastestTrack(ranking, now);
-  const isBeatenOffTrack = getRoundedEteMin(ranking.offTrackOption) < getRoundedEteMin(option);
+  const isOffTrackFaster = getRoundedEteMin(ranking.offTrackOption) < getRoundedEteMin(option);
   return {
-    ...card,
+    ...createTrackCardModel(track, now),
     title: formatTimeAndFuel(option, context),
-    subtitle: [
-      formatMeanWind(option, units),
-      formatTrackLevels(track),
-      formatTrackWindow(track, now),
-    ].join(' · '),
+    subtitle: formatWindAndCrossing(option, formatCrossingPoint(track), units),
     badge: isFastest
-      ? { label: isBeatenOffTrack ? 'Fastest track' : 'Fastest', tone: 'good' }
+      ? { label: isOffTrackFaster ? 'Fastest track' : 'Fastest', tone: 'good' }
       : null,
-    footnote: [
-      DIRECTION_NAMES[track.direction],
-      STATUS_BADGES[getTrackStatus(track, now)].label,
-      `${formatCrossingPoint(track)} at ${formatUtcTime(crossingAt)}`,
-    ].join(' · '),
+    footnote: [status, formatTrackWindow(track, now), formatTrackLevels(track)].join(' · '),
     warning: describeMissedWindow(track, crossingAt),
   };
 }
 
+/** "48N050W" gives "48/50", so that the route can be compared with the NAT tracks around it. */
+function abbreviateAtlanticIdent(ident: string): string {
+  return ident.replace(/^(\d\d)N0(\d\d)W$/, '$1/$2');
+}
+
 function createOffTrackCard(option: OceanicOption, context: CardContext): TrackCardModel {
-  const { waypoints, cruiseFt, crossingAt } = option;
+  const { waypoints, cruiseFt } = option;
   const span = findOceanSpan(waypoints, null);
-  const fixes = waypoints
-    .slice(span?.entryIndex, span ? span.exitIndex + 1 : undefined)
-    .map(({ ident }) => ident);
-  const crossing =
-    span &&
-    crossingAt &&
-    ` · ${formatCrossingPoint({ system: span.system, fixes })} at ${formatUtcTime(crossingAt)}`;
+  const points = span ? waypoints.slice(span.entryIndex, span.exitIndex + 1) : waypoints;
+  const fixes = points.map(({ ident }) => abbreviateAtlanticIdent(ident));
+  const crossingPoint = span ? formatCrossingPoint({ system: span.system, fixes }) : '';
   return {
     key: getOptionKey(option),
     id: null,
     name: 'Off the tracks',
     title: formatTimeAndFuel(option, context),
-    subtitle: `${formatMeanWind(option, context.units)} · ${formatCruiseAltitude(cruiseFt, context.units)} · Any time`,
+    subtitle: formatWindAndCrossing(option, crossingPoint, context.units),
     badge: { label: 'Off the tracks', tone: 'neutral' },
     fixes: fixes.join(' '),
-    footnote: `Best random route${crossing ?? ''}`,
+    footnote: `Best random route · Any time · ${formatCruiseAltitude(cruiseFt, context.units)}`,
     warning: null,
     isPasted: false,
     isExpired: false,
@@ -108,28 +106,4 @@ export function createOptionCards(context: CardContext): TrackCardModel[] {
   return listOptions(context.ranking, context.now).map((option) =>
     option.track ? createTrackOptionCard(option, context) : createOffTrackCard(option, context),
   );
-}
-
-/** The tracks of `system` that the flight cannot use, those in its own direction first. */
-export function createUnsuitableCards(
-  ranking: TrackRanking,
-  system: TrackSystem,
-  now: Date,
-): TrackCardModel[] {
-  const newlyExpired = ranking.trackOptions
-    .filter(({ track }) => getTrackStatus(track, now) === 'EXPIRED')
-    .map(({ track }) => ({ track, reason: 'EXPIRED' as const }));
-  const entries = [...newlyExpired, ...ranking.unsuitableTracks].filter(
-    ({ track }) => track.system === system,
-  );
-  const direction = ranking.crossing?.direction;
-  return [
-    ...entries.filter(({ track }) => track.direction === direction),
-    ...entries.filter(({ track }) => track.direction !== direction),
-  ].map(({ track, reason }) => {
-    const card = createTrackCardModel(track, now);
-    // These two reasons are on every card of such a track already.
-    const isStated = reason === 'EXPIRED' || reason === 'UNPLACED_FIX';
-    return isStated ? card : { ...card, note: describeUnsuitableTrack(track, reason) };
-  });
 }

@@ -3,15 +3,12 @@ import { formatDistance } from '@thirty-west/core/units';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RouteChart } from '@/entities/map';
 import { useSettings } from '@/entities/settings';
-import { createChartTrack, TrackCard } from '@/entities/tracks';
-import { Card, Section } from '@/shared/ui';
+import { createChartTrack, TrackCard, TrackChart } from '@/entities/tracks';
+import { Section } from '@/shared/ui';
 
 import { createOptionCards } from '../model/optionCards';
 import { getOptionKey } from '../model/trackChoice';
-
-const CHART_HEIGHT = 204;
 
 interface RankedTracksProps {
   ranking: TrackRanking;
@@ -41,15 +38,12 @@ export function RankedTracks({
 
   return (
     <>
-      <Card padding="none">
-        <RouteChart
-          height={CHART_HEIGHT}
-          route={waypoints}
-          tracks={chartTracks}
-          onPressTrack={onSelect}
-          accessibilityLabel="Map of the tracks and the selected route"
-        />
-      </Card>
+      <TrackChart
+        route={waypoints}
+        tracks={chartTracks}
+        onPressTrack={onSelect}
+        accessibilityLabel="Map of the tracks and the selected route"
+      />
       <Section
         title={`${waypoints[0]?.ident} to ${waypoints.at(-1)?.ident}`}
         note={`${formatDistance(flight.profile.distanceNm, units)} · departs ${formatDayAndTime(ranking.departAt, now)}`}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { TrackCard } from '@/entities/tracks';
 import { Section } from '@/shared/ui';
 
-import { createUnsuitableCards } from '../model/optionCards';
+import { createUnsuitableCards } from '../model/unsuitableCards';
 
 interface UnsuitableTracksProps {
   ranking: TrackRanking;

@@ -1,4 +1,6 @@
 import { findAircraft } from '@thirty-west/core/aircraft';
+import { listTrackAltitudesFt } from '@thirty-west/core/oceanic';
+import { getDraftRoute } from '@thirty-west/core/plan';
 import { isEastbound, listCruiseAltitudesFt } from '@thirty-west/core/route';
 import { formatCruiseAltitude } from '@thirty-west/core/units';
 import { useState, type ReactElement } from 'react';
@@ -23,10 +25,14 @@ export function CruiseAltitudeField({
   const cruiseText = cruiseFt === null ? '' : formatCruiseAltitude(cruiseFt, units);
   const levelsFt =
     dep && dest && aircraft ? listCruiseAltitudesFt({ dep, dest, aircraft, rules }) : [];
+  const track = draft.routeType === 'OCEANIC' ? getDraftRoute(draft)?.track : null;
+  // A track's own levels replace the semicircular rule.
+  const trackLevelsFt = track && aircraft ? listTrackAltitudesFt(track, aircraft) : [];
   const setCruiseFt = (altitudeFt: number | null): void => onChange({ manualCruiseFt: altitudeFt });
 
   function describeLevel(): string {
     if (!dep || !dest || !aircraft || cruiseFt === null) return 'Cruise altitude';
+    if (trackLevelsFt.includes(cruiseFt)) return 'Cruise altitude · track level';
     const direction = isEastbound(dep, dest) ? 'eastbound' : 'westbound';
     return `Cruise altitude · ${levelsFt.includes(cruiseFt) ? `${direction} level` : `non-standard ${direction}`}`;
   }
@@ -43,7 +49,7 @@ export function CruiseAltitudeField({
           <Stepper
             label="cruise altitude"
             value={cruiseFt}
-            steps={levelsFt}
+            steps={trackLevelsFt.length > 0 ? trackLevelsFt : levelsFt}
             onChange={setCruiseFt}
           />
         }

@@ -8,16 +8,14 @@ import {
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RouteChart } from '@/entities/map';
 import { useSettings } from '@/entities/settings';
-import { createChartTrack, STATUS_BADGES } from '@/entities/tracks';
-import { Badge, Card, Section, Sheet, Text, ValueRow } from '@/shared/ui';
+import { createChartTrack, STATUS_BADGES, TrackChart } from '@/entities/tracks';
+import { Badge, Section, Sheet, Text, ValueRow } from '@/shared/ui';
 
 import { listTrackFacts } from '../model/trackFacts';
-import { TrackCorrectionNotices } from './TrackCorrectionNotices';
+import { TrackCorrections } from './TrackCorrections';
 
 const CHART_HEIGHT = 150;
-const NO_ROUTE = [] as const;
 
 interface TrackDetailsSheetProps {
   track: ResolvedTrack;
@@ -56,16 +54,14 @@ export function TrackDetailsSheet({
         <Badge label={DIRECTION_NAMES[track.direction]} />
         {track.source === 'PASTED' && <Badge label="Pasted" tone="accent" />}
       </View>
-      <TrackCorrectionNotices track={track} />
+      <TrackCorrections track={track} />
       {track.unplaced.length === 0 && (
-        <Card padding="none">
-          <RouteChart
-            height={CHART_HEIGHT}
-            route={NO_ROUTE}
-            tracks={chartTracks}
-            accessibilityLabel={`Map of ${name}`}
-          />
-        </Card>
+        <TrackChart
+          height={CHART_HEIGHT}
+
+          tracks={chartTracks}
+          accessibilityLabel={`Map of ${name}`}
+        />
       )}
       <View>
         {listTrackFacts(track, settings, now).map((fact) => (

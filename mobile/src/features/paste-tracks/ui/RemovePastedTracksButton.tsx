@@ -3,14 +3,16 @@ import { useState, type ReactElement } from 'react';
 
 import { pastedTracksDocument } from '@/entities/tracks';
 import { useUpdateStoredDocument } from '@/shared/storage';
-import { Button, Confirmation } from '@/shared/ui';
+import { Button, Confirmation, Notice } from '@/shared/ui';
 
-/** Removes the pasted tracks among `tracks`, after asking. Renders nothing when there are none. */
+interface RemovePastedTracksButtonProps {
+  tracks: readonly OceanicTrack[];
+}
+
+/** Removes the pasted tracks among `tracks`, asking first when there are several. */
 export function RemovePastedTracksButton({
   tracks,
-}: {
-  tracks: readonly OceanicTrack[];
-}): ReactElement | null {
+}: RemovePastedTracksButtonProps): ReactElement | null {
   const {
     mutate: updateTracks,
     isPending,
@@ -18,29 +20,29 @@ export function RemovePastedTracksButton({
   } = useUpdateStoredDocument(pastedTracksDocument);
   const [isConfirming, setIsConfirming] = useState(false);
   const pastedTracks = tracks.filter(({ source }) => source === 'PASTED');
-  const [firstTrack, secondTrack] = pastedTracks;
-  if (!firstTrack) return null;
-  const subject = secondTrack
+  if (!pastedTracks[0]) return null;
+  const hasSeveral = pastedTracks.length > 1;
+  const subject = hasSeveral
     ? `${pastedTracks.length} pasted tracks`
-    : `pasted ${formatTrackName(firstTrack)}`;
+    : `pasted ${formatTrackName(pastedTracks[0])}`;
 
   function removeTracks(): void {
     const removedKeys = new Set(pastedTracks.map(getTrackKey));
-    updateTracks(
-      (storedTracks) => storedTracks.filter((track) => !removedKeys.has(getTrackKey(track))),
-      {
-        onSuccess: () => setIsConfirming(false),
-      },
+    setIsConfirming(false);
+    updateTracks((storedTracks) =>
+      storedTracks.filter((track) => !removedKeys.has(getTrackKey(track))),
     );
   }
 
   return (
     <>
+      {isError && <Notice tone="danger" message={`Couldn’t remove the ${subject}. Try again.`} />}
       <Button
         variant="text"
         icon="trash-outline"
         label={`Remove ${subject}`}
-        onPress={() => setIsConfirming(true)}
+        isBusy={isPending}
+        onPress={hasSeveral ? () => setIsConfirming(true) : removeTracks}
       />
       {isConfirming && (
         <Confirmation
@@ -48,8 +50,6 @@ export function RemovePastedTracksButton({
           title={`Remove ${subject}?`}
           message="Saved plans keep their own copy of a track."
           confirmLabel="Remove"
-          isBusy={isPending}
-          error={isError ? 'Couldn’t remove that. Try again.' : null}
           onConfirm={removeTracks}
           onCancel={() => setIsConfirming(false)}
         />

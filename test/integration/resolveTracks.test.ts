@@ -1,6 +1,6 @@
 import { computeDistanceNm, formatIcaoCoordinate } from '@thirty-west/core/geo';
 import { OCEANIC_GATEWAYS } from '@thirty-west/core/navdata';
-import { NO_TRACK_CORRECTIONS, resolveTracks } from '@thirty-west/core/oceanic';
+import { addDirectAirway, NO_TRACK_CORRECTIONS, resolveTracks } from '@thirty-west/core/oceanic';
 import { describe, expect, it } from 'vitest';
 
 import { openNavDatabase } from '../../dev/node/openNavDatabase.ts';
@@ -91,7 +91,11 @@ describe('airways inside a track', () => {
   });
 
   it('flies an unknown airway direct once the pilot has chosen to', async () => {
-    const track = await resolveFixes('ADGOR J62 AKISU 49N170E', { directAirways: ['J62'] });
+    const fixes = 'ADGOR J62 AKISU 49N170E';
+    const track = await resolveFixes(
+      fixes,
+      addDirectAirway(NO_TRACK_CORRECTIONS, createTrack(fixes), 'J62'),
+    );
     expect(track).toMatchObject({ idents: 'ADGOR AKISU 49N170E', unplaced: [] });
   });
 });

@@ -57,10 +57,12 @@ test('pasted tracks', async ({ page, backend }) => {
   await captureScreen(page, 'tracks-pasted');
   await getTrackCard(page, 'Q').click();
   await captureScreen(page, 'tracks-unplaced-fix');
-  await getButton(page, 'Enter the position of QQQQQ').click();
-  await getTextbox(page, 'Latitude and longitude').fill('51 53');
-  await getButton(page, 'Done').click();
-  await captureScreen(page, 'tracks-fix-position');
+  await getTextbox(page, 'Position of QQQQQ').fill('51 53');
+  await getButton(page, 'Place QQQQQ').click();
+  await captureScreen(page, 'tracks-fix-position-error');
+  await getTextbox(page, 'Position of QQQQQ').fill('51 -53');
+  await getButton(page, 'Place QQQQQ').click();
+  await captureScreen(page, 'tracks-fix-placed');
 });
 
 test('ranked tracks', async ({ page, backend }) => {

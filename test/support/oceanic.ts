@@ -23,8 +23,7 @@ export const test = browserTest.extend<{ backend: Backend }, { workerBackend: Ba
   backend: [
     async ({ workerBackend: backend, page }, runTest) => {
       await setTrackSchedule(backend, 'continuous');
-      await page.clock.setFixedTime(EVENING);
-      await openApp(page, { backend: backend.url });
+      await openApp(page, { backend: backend.url, now: EVENING.toISOString() });
       await runTest(backend);
     },
     { auto: true },
@@ -39,8 +38,7 @@ export async function setTrackSchedule(backend: Backend, schedule: 'continuous' 
 /** Restarts the app `hours` after `EVENING`, with the server out of reach. */
 export async function restartOffline(page: Page, backend: Backend, hours: number) {
   await page.route(`${backend.url}/**`, (route) => route.abort());
-  await page.clock.setFixedTime(addHours(EVENING, hours));
-  await page.reload();
+  await openApp(page, { backend: backend.url, now: addHours(EVENING, hours).toISOString() });
 }
 
 export function getTrackCard(page: Page, id: string) {

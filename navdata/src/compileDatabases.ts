@@ -10,7 +10,7 @@ import { readAirports } from './airports/readAirports.ts';
 import { parseCycle, readDatFile } from './dat/datFile.ts';
 import { parseAirwaySegments, parseFixes, parseNavaids } from './dat/enrouteDat.ts';
 import { buildNetwork } from './enroute/buildNetwork.ts';
-import { buildRouteGraph, reverseSegment } from './graph/buildRouteGraph.ts';
+import { buildRouteGraph, listTwoWaySegments } from './graph/buildRouteGraph.ts';
 import {
   createAirportTable,
   createAirportWordTable,
@@ -37,11 +37,7 @@ export function compileDatabases(sourceDirectory: string, outputDirectory: strin
     segments: parseAirwaySegments(airwayText),
     gateways: OCEANIC_GATEWAYS,
   });
-  // This source does not say which airways are one-way.
-  const routeGraph = buildRouteGraph([
-    ...network.segments,
-    ...network.segments.map(reverseSegment),
-  ]);
+  const routeGraph = buildRouteGraph(listTwoWaySegments(network.segments));
   const aptFacilities = Array.from(
     matchAptAirports(airports, readDatFile(sourceDirectory, 'apt')),
     ([{ icao }, aptAirport]) => extractAptFacilities(icao, aptAirport),

@@ -2,11 +2,11 @@ import { computeDistanceNm } from '../geo/index.ts';
 import type { AirportSummary } from './airport.ts';
 import { AIRPORT_COLUMNS } from './airportQueries.ts';
 import type { SqlQuery } from './navDatabase.ts';
-import { splitSearchWords } from './searchWords.ts';
+import { IGNORED_SEARCH_WORD, splitSearchWords } from './searchWords.ts';
 
 const MAX_SUGGESTION_COUNT = 8;
 const MAX_CANDIDATE_COUNT = 40;
-const MAX_WORD_COUNT = 12;
+const MAX_WORD_COUNT = 6;
 const SAME_CITY_RADIUS_NM = 50;
 /** Sorts after every letter and digit, and so ends the range of texts that share a prefix. */
 const LAST_CHARACTER = '~';
@@ -35,6 +35,16 @@ function findByWords(query: SqlQuery, words: string[]): Promise<AirportSummary[]
   );
 }
 
+function parseTypedWords(text: string): string[] {
+  return (
+    splitSearchWords(text)
+      .filter((word) => word !== IGNORED_SEARCH_WORD)
+      // "heathrow airp" is the ignored word half typed.
+      .filter((word, index) => index === 0 || !IGNORED_SEARCH_WORD.startsWith(word))
+      .slice(0, MAX_WORD_COUNT)
+  );
+}
+
 function containsWholeWords({ name, city }: AirportSummary, words: string[]): boolean {
   const airportWords = splitSearchWords(`${name} ${city ?? ''}`);
   return words.every((word) => airportWords.includes(word));
@@ -44,7 +54,7 @@ const isLarge = ({ size }: AirportSummary): boolean => size === 'LARGE';
 const isLargeOrMedium = ({ size }: AirportSummary): boolean => size !== 'SMALL';
 
 export async function suggestAirports(query: SqlQuery, text: string): Promise<AirportSummary[]> {
-  const words = splitSearchWords(text).slice(0, MAX_WORD_COUNT);
+  const words = parseTypedWords(text);
   if (words.length === 0) return [];
   const code = words.join(' ').toUpperCase();
   const [byCode, byIcaoPrefix, byWords] = await Promise.all([

@@ -1,19 +1,24 @@
 import type { CostModel } from './kernel/types.ts';
 
-const LONG_HAUL_DIRECT_FACTOR = 1.12;
-const MAX_DIRECT_FACTOR = 2;
-/** Joining and leaving the airways costs about the same on any flight, however short. */
+const MIN_DIRECT_FACTOR = 1.12;
+const MAX_DIRECT_FACTOR = 1.5;
+/** Reaching the airways takes a similar detour on any flight, which weighs more on a short one. */
 const JOINING_ALLOWANCE_NM = 150;
+const DIRECT_PENALTY_NM = 20;
+const JOIN_PENALTY_NM = 8;
+/** On a shorter flight the penalties shrink in proportion, or no airway would be worth joining. */
+const FULL_PENALTY_DISTANCE_NM = 300;
 
 /** The costs for a flight whose great circle is `distanceNm`. */
 export function createCostModel(distanceNm: number): CostModel {
+  const penaltyScale = Math.min(1, distanceNm / FULL_PENALTY_DISTANCE_NM);
   return {
     directFactor: Math.min(
       MAX_DIRECT_FACTOR,
-      LONG_HAUL_DIRECT_FACTOR + JOINING_ALLOWANCE_NM / distanceNm,
+      MIN_DIRECT_FACTOR + JOINING_ALLOWANCE_NM / distanceNm,
     ),
-    directPenaltyNm: 20,
-    joinPenaltyNm: 8,
+    directPenaltyNm: DIRECT_PENALTY_NM * penaltyScale,
+    joinPenaltyNm: JOIN_PENALTY_NM * penaltyScale,
     allowsSharpTurns: false,
   };
 }

@@ -6,10 +6,9 @@ import {
   type Position,
 } from '../geo/index.ts';
 import { divideGreatCircle } from './legGeometry.ts';
-import { createCoordinatePoint, createDirectPoint, type RoutePoint } from './routePoint.ts';
+import { createCoordinatePoint, type RoutePoint } from './routePoint.ts';
 
 const MAX_DIRECT_LEG_NM = 700;
-const MIN_DIRECT_LEG_NM = 1;
 /** Leaves room for both ends of a leg to move by up to 43 nm when rounded to whole degrees. */
 const MAX_UNROUNDED_LEG_NM = 600;
 const MIN_COORDINATE_SPACING_NM = 180;
@@ -67,29 +66,4 @@ export function splitLongDirectLegs(route: RoutePoint[]): RoutePoint[] {
       return point;
     return [...listIntermediatePositions(previous, point).map(createCoordinatePoint), point];
   });
-}
-
-/**
- * Joins `start` and `end` to `waypoints` by direct legs, leaving out a waypoint that such a leg
- * would hardly move to or from, as with a VOR on the airfield.
- */
-export function joinEndpoints(
-  start: RoutePoint,
-  waypoints: RoutePoint[],
-  end: RoutePoint,
-): RoutePoint[] {
-  const route = [createDirectPoint(start)];
-  let isPreviousOmitted = false;
-  for (const waypoint of waypoints) {
-    const point: RoutePoint = isPreviousOmitted ? createDirectPoint(waypoint) : waypoint;
-    isPreviousOmitted = !point.via && computeDistanceNm(route.at(-1)!, point) < MIN_DIRECT_LEG_NM;
-    if (!isPreviousOmitted) route.push(point);
-  }
-
-  const last = route.at(-1)!;
-  if (route.length === 1 || computeDistanceNm(last, end) >= MIN_DIRECT_LEG_NM) {
-    return [...route, createDirectPoint(end)];
-  }
-  const { via, band } = last.ident === end.ident ? last : createDirectPoint(end);
-  return [...route.slice(0, -1), { ...end, via, band }];
 }

@@ -1,5 +1,9 @@
 import { RADIANS_PER_DEGREE, type Position } from '../geo/index.ts';
-import type { UnitVector } from './kernel/types.ts';
+import type { RouteGraph, UnitVector } from './kernel/types.ts';
+
+export function getNodeVector(graph: RouteGraph, node: number): UnitVector {
+  return { x: graph.nodeX[node]!, y: graph.nodeY[node]!, z: graph.nodeZ[node]! };
+}
 
 export function convertToUnitVector({ lat, lon }: Position): UnitVector {
   const latRad = lat * RADIANS_PER_DEGREE;

@@ -1,4 +1,10 @@
-import { computeDistanceNm, interpolatePosition, type Position } from '../geo/index.ts';
+import {
+  computeDistanceNm,
+  computeTrueCourseDeg,
+  interpolatePosition,
+  normalizeLongitude,
+  type Position,
+} from '../geo/index.ts';
 import {
   createBoxAround,
   NAVPOINT_KINDS,
@@ -13,6 +19,8 @@ const MIN_LEG_NM = 25;
 const IDEAL_LEG_NM = 42;
 const MAX_LEG_NM = 60;
 const SEARCH_RADIUS_NM = 20;
+/** At a waypoint, to head for the destination again. */
+const MAX_TURN_DEG = 30;
 /** The route may be 5% longer than the great circle; the rest is left for coordinate points. */
 const MAX_DETOUR_SHARE = 0.04;
 /** In miles of detour: a station that the pilot can tune is worth a slightly longer route. */
@@ -61,23 +69,27 @@ export async function findVfrWaypoints(
 ): Promise<Navpoint[]> {
   const totalNm = computeDistanceNm(dep, dest);
   const waypoints: Navpoint[] = [];
+  let legStart: Position = dep;
   let flownNm = 0;
   let searchAtNm = IDEAL_LEG_NM;
 
   function createCandidate(navpoint: Navpoint): Candidate {
-    const legNm = computeDistanceNm(waypoints.at(-1) ?? dep, navpoint);
+    const legNm = computeDistanceNm(legStart, navpoint);
     const remainingNm = computeDistanceNm(navpoint, dest);
     return { navpoint, legNm, remainingNm, detourNm: flownNm + legNm + remainingNm - totalNm };
   }
 
-  function isAcceptable({ legNm, remainingNm, detourNm }: Candidate): boolean {
+  function isAcceptable({ navpoint, legNm, remainingNm, detourNm }: Candidate): boolean {
+    const turnDeg =
+      computeTrueCourseDeg(navpoint, dest) - computeTrueCourseDeg(navpoint, legStart) - 180;
+    if (Math.abs(normalizeLongitude(turnDeg)) > MAX_TURN_DEG) return false;
     // The allowance grows with the distance covered, so that early legs cannot use it all.
     const allowedDetourNm =
       MAX_DETOUR_SHARE * Math.min(totalNm, totalNm - remainingNm + MAX_LEG_NM);
     return Math.min(legNm, remainingNm) >= MIN_LEG_NM && detourNm <= allowedDetourNm;
   }
 
-  while (searchAtNm < totalNm && computeDistanceNm(waypoints.at(-1) ?? dep, dest) > MAX_LEG_NM) {
+  while (searchAtNm < totalNm && computeDistanceNm(legStart, dest) > MAX_LEG_NM) {
     const fraction = searchAtNm / totalNm;
     const navpoints = await listNavpointsAround(
       navDatabase,
@@ -91,6 +103,7 @@ export async function findVfrWaypoints(
       .sort((left, right) => computeScore(left) - computeScore(right));
     if (best) {
       waypoints.push(best.navpoint);
+      legStart = best.navpoint;
       flownNm += best.legNm;
     }
     searchAtNm = best ? totalNm - best.remainingNm + IDEAL_LEG_NM : searchAtNm + MIN_LEG_NM;

@@ -5,8 +5,18 @@ import { groupBy } from '../groupBy.ts';
 import { findNeighbours } from './neighbours.ts';
 import { createRelayPoints } from './relayPoints.ts';
 
-export function reverseSegment(segment: NetworkSegment): NetworkSegment {
-  return { ...segment, from: segment.to, to: segment.from };
+/** Names such as "5E20" and "ATS" are not route designators, so no flight plan could give them. */
+const PLACEHOLDER_NAME = /^(\dE\d+[A-Z]?|ATS)$/;
+
+/** Each named segment in both directions, for a source that does not say which are one-way. */
+export function listTwoWaySegments(segments: NetworkSegment[]): NetworkSegment[] {
+  return segments
+    .map((segment) => ({
+      ...segment,
+      names: segment.names.filter((name) => !PLACEHOLDER_NAME.test(name)),
+    }))
+    .filter(({ names }) => names.length > 0)
+    .flatMap((segment) => [segment, { ...segment, from: segment.to, to: segment.from }]);
 }
 
 /** An airway on both the low and the high chart is listed twice; its bands become one. */

@@ -1,4 +1,8 @@
-import { convertToMicrodegrees, splitSearchWords } from '@thirty-west/core/navdata';
+import {
+  convertToMicrodegrees,
+  IGNORED_SEARCH_WORD,
+  splitSearchWords,
+} from '@thirty-west/core/navdata';
 
 import type { AirportFacilities } from '../airports/facilities.ts';
 import type { SourceAirport } from '../airports/readAirports.ts';
@@ -7,7 +11,9 @@ import type { Table } from './writeDatabase.ts';
 function listSearchWords({ fullName, fullCity }: SourceAirport): string[] {
   const text = `${fullName} ${fullCity ?? ''}`;
   // "O'Hare" is typed both as "o hare" and as "ohare".
-  return [...new Set(splitSearchWords(`${text} ${text.replace(/['’]/g, '')}`))];
+  return [...new Set(splitSearchWords(`${text} ${text.replace(/['’]/g, '')}`))].filter(
+    (word) => word !== IGNORED_SEARCH_WORD,
+  );
 }
 
 export function createAirportWordTable(airports: SourceAirport[]): Table {

@@ -34,7 +34,7 @@ interface StoredEdge extends GraphEdge {
 }
 
 /** Node and airway indexes are stored in 16 bits. */
-const MAX_INDEXED_COUNT = 2 ** 16;
+const MAX_INDEXED_COUNT = 2 ** 16 - 1;
 
 /** Lists each edge at both its ends; the two directions of a two-way airway share their entries. */
 function listStoredEdges(nodes: GraphNode[]): StoredEdge[][] {
@@ -54,7 +54,9 @@ function listStoredEdges(nodes: GraphNode[]): StoredEdge[][] {
       addEdge(edge.target, { ...edge, target: node }, EDGE_DIRECTIONS.INBOUND);
     }
   });
-  return edgesByNode.map((edges) => [...edges.values()]);
+  return edgesByNode.map((edges) =>
+    [...edges.values()].sort((left, right) => right.maxAltFt - left.maxAltFt),
+  );
 }
 
 function computeOffsets(lists: unknown[][]): number[] {

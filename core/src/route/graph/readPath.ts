@@ -1,9 +1,8 @@
 import { FT_PER_FLIGHT_LEVEL } from '../../units/index.ts';
 import { AIRWAY_NAME_WIDTH, IDENT_WIDTH, NODE_KINDS } from '../kernel/graphFormat.ts';
-import { getNodeVector } from '../kernel/geometry.ts';
 import type { RouteGraph, SearchPath } from '../kernel/types.ts';
 import { createNavpointPoint, type RoutePoint } from '../routePoint.ts';
-import { convertToPosition } from '../unitVector.ts';
+import { convertToPosition, getNodeVector } from '../unitVector.ts';
 
 function decodeText(bytes: Uint8Array, index: number, width: number): string {
   return String.fromCharCode(...bytes.subarray(index * width, (index + 1) * width)).trimEnd();
@@ -28,9 +27,4 @@ function readPoint(graph: RouteGraph, node: number, edge: number | null): RouteP
 
 export function readPath(graph: RouteGraph, { nodes, edges }: SearchPath): RoutePoint[] {
   return nodes.map((node, index) => readPoint(graph, node, edges[index] ?? null));
-}
-
-/** The same path from its other end, where each edge leads to the node that it left before. */
-export function reversePath({ nodes, edges }: SearchPath): SearchPath {
-  return { nodes: [...nodes].reverse(), edges: [...edges, null].slice(1).reverse() };
 }

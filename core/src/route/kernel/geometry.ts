@@ -1,30 +1,44 @@
 import type { RouteGraph, UnitVector } from './types.ts';
 
-const EARTH_DIAMETER_NM = 6880.13;
+/** Repeats the constant in `geo`, because the kernel imports nothing from outside its directory. */
+const EARTH_RADIUS_NM = 3440.065;
+/** Keeps a leg of no length, as from a gateway to its own node, from counting as a turn. */
+const ROUNDING_TOLERANCE = 1e-12;
 
-export function getNodeVector(graph: RouteGraph, node: number): UnitVector {
+function computeDotProduct(left: UnitVector, right: UnitVector): number {
   'worklet';
-  return { x: graph.nodeX[node]!, y: graph.nodeY[node]!, z: graph.nodeZ[node]! };
+  return left.x * right.x + left.y * right.y + left.z * right.z;
 }
 
-/** The great-circle distance. The second point is three numbers so that no object is allocated. */
-export function computeArcNm(from: UnitVector, x: number, y: number, z: number): number {
+/** The length of the great-circle arc with this cosine, which rounding may push past ±1. */
+export function convertCosineToNm(cosine: number): number {
   'worklet';
-  const dx = from.x - x;
-  const dy = from.y - y;
-  const dz = from.z - z;
-  const halfChord = Math.sqrt(dx * dx + dy * dy + dz * dz) / 2;
-  return EARTH_DIAMETER_NM * Math.asin(halfChord < 1 ? halfChord : 1);
+  if (cosine >= 1) return 0;
+  return EARTH_RADIUS_NM * Math.acos(cosine > -1 ? cosine : -1);
 }
 
-/**
- * The direction of flight on reaching `to`, not normalised. Its dot product with a third point
- * is negative exactly when flying on to that point takes a turn of more than 90°.
- */
-export function computeArrivalDirection(from: UnitVector, to: UnitVector): UnitVector {
+export function computeArcNm(from: UnitVector, to: UnitVector): number {
   'worklet';
-  const cosArc = from.x * to.x + from.y * to.y + from.z * to.z;
-  return { x: cosArc * to.x - from.x, y: cosArc * to.y - from.y, z: cosArc * to.z - from.z };
+  return convertCosineToNm(computeDotProduct(from, to));
+}
+
+/** Whether the course changes by more than 90° at `via`, by the spherical Pythagorean theorem. */
+export function isSharpTurn(from: UnitVector, via: UnitVector, to: UnitVector): boolean {
+  'worklet';
+  const rightAngleCosine = computeDotProduct(from, via) * computeDotProduct(via, to);
+  return computeDotProduct(from, to) > rightAngleCosine + ROUNDING_TOLERANCE;
+}
+
+/** The one of `points` that lies nearest to their mean. */
+export function findCentralPoint(points: UnitVector[]): UnitVector {
+  'worklet';
+  const sum = points.reduce((left, right) => ({
+    x: left.x + right.x,
+    y: left.y + right.y,
+    z: left.z + right.z,
+  }));
+  const alignments = points.map((point) => computeDotProduct(point, sum));
+  return points[alignments.indexOf(Math.max(...alignments))]!;
 }
 
 function findNearestNode(graph: RouteGraph, point: UnitVector): number {

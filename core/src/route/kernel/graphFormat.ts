@@ -5,7 +5,7 @@ interface SectionType {
   new (buffer: ArrayBuffer, byteOffset: number, length?: number): ArrayBufferView;
 }
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 /** The header is this many 32-bit integers: the version, then each section's element count. */
 export const HEADER_LENGTH = 16;
 

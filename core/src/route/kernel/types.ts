@@ -20,6 +20,7 @@ export interface RouteGraph {
   edgeTargets: Uint16Array;
   edgeAirways: Uint16Array;
   edgeMinLevels: Uint16Array;
+  /** Descending within each node, so a search can stop at the first edge below its level. */
   edgeMaxLevels: Uint16Array;
   /** The nearest nodes all around a node, whether or not an airway leads to them. */
   neighbours: Uint16Array;

@@ -9,7 +9,7 @@ import { SPACING } from '@/shared/theme';
 /** Room for a point's symbol and label. */
 const MARGIN_PX = SPACING.xxxl;
 const ESTIMATED_HEADER_HEIGHT = 2 * SPACING.target + SPACING.sm;
-const MAX_BUTTON_COUNT = 5;
+const MAX_BUTTON_COUNT = 4;
 const BUTTON_COLUMN_SIZE = {
   width: SPACING.lg + SPACING.target,
   height: SPACING.xxxl + MAX_BUTTON_COUNT * (SPACING.target + SPACING.sm),

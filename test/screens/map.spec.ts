@@ -31,7 +31,7 @@ test('the map without a plan', async ({ page }) => {
   await openTab(page, 'Map');
   await expect(page.getByTestId('map-line-track')).toBeVisible();
   await captureScreen(page, 'map-start');
-  for (const name of ['map-tracks', 'map-track-fixes']) {
+  for (const name of ['map-tracks', 'map-tracks-closer', 'map-track-fixes']) {
     await getButton(page, 'Zoom in').click();
     await captureScreen(page, name);
   }
@@ -50,11 +50,11 @@ test('the enroute layer', async ({ page }) => {
   await captureScreen(page, 'map-short-route');
   await findOnMap(page, 'EGLL');
   await closePanel(page);
-  await captureScreen(page, 'map-london-high');
-  await getButton(page, /^High airways/).click();
   await captureScreen(page, 'map-london-low');
+  await getButton(page, /^Low airways/).click();
+  await captureScreen(page, 'map-london-high');
   await zoomOut(page, 2);
-  await captureScreen(page, 'map-europe-low');
+  await captureScreen(page, 'map-europe');
 });
 
 test('the information panel', async ({ page }) => {
@@ -86,6 +86,7 @@ test('the North Atlantic with each weather layer', async ({ page, context }) => 
 
 test('the Pacific', async ({ page }) => {
   await openPlanOnMap(page, { dep: 'RJTT', dest: 'KSFO', aircraftId: 'B77W' });
+  await expect(page.getByTestId('map-line-track')).toBeVisible();
   await captureScreen(page, 'map-pacific');
   await findOnMap(page, 'NFNL');
   await closePanel(page);

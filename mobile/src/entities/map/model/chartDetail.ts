@@ -19,7 +19,7 @@ const MIN_ZOOMS = {
   navpoints: { VOR: 5.25, NDB: 6.75, FIX: 6.25 },
   airways: { HIGH: 4.25, LOW: 4.75 },
   trackNames: 2.25,
-  trackPoints: 3.25,
+  trackPoints: 3.75,
   routeAirwayNames: 3.25,
   airwayNames: 6.25,
   frequencies: 6.75,

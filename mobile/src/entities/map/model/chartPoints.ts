@@ -63,6 +63,26 @@ export function createPlainChartPoint(point: MapPoint): ChartPoint {
   };
 }
 
+/** The corners around `path[index]` that the line through it leaves free. */
+function selectLabelDirections(
+  path: readonly MapPoint[],
+  index: number,
+  { projectPosition }: Projection,
+): Point[] {
+  const neighbours = path.slice(Math.max(0, index - 1), index + 2).map(projectPosition);
+  const [first, last] = [neighbours[0], neighbours.at(-1)];
+  const isRising = first && last && (last.x - first.x) * (last.y - first.y) < 0;
+  return isRising ? BESIDE_RISING_LINE : BESIDE_FALLING_LINE;
+}
+
+export function listTrackPoints(points: readonly MapPoint[], projection: Projection): ChartPoint[] {
+  return points.map((point, index) => ({
+    ...createPlainChartPoint(point),
+    style: LABEL_STYLES.trackPoint,
+    labelDirections: selectLabelDirections(points, index, projection),
+  }));
+}
+
 /** The departure and the destination. Each is labelled on the side away from the route. */
 export function listRouteEndPoints(route: readonly RoutePoint[]): ChartPoint[] {
   return [
@@ -87,25 +107,22 @@ export function listRouteEndPoints(route: readonly RoutePoint[]): ChartPoint[] {
   });
 }
 
-/** The points between the airports, navaids first. Each is labelled clear of the route line. */
+/** The points between the airports, navaids first, with their frequencies where known. */
 export function listRoutePoints(
   route: readonly RoutePoint[],
-  { projectPosition }: Projection,
+  projection: Projection,
   frequencySources: readonly Navpoint[],
 ): ChartPoint[] {
   const navaids = frequencySources.filter(({ freq }) => freq !== null);
-  const points = route.slice(1, -1).map((point, previousIndex): ChartPoint => {
-    const previous = projectPosition(route[previousIndex] ?? point);
-    const next = projectPosition(route[previousIndex + 2] ?? point);
+  const points = route.slice(1, -1).map((point, index): ChartPoint => {
     const navaid = navaids.find((candidate) => isSamePoint(candidate, point));
-    const isRising = (next.x - previous.x) * (next.y - previous.y) < 0;
     return {
       position: point,
       symbol: ROUTE_SYMBOLS[point.kind],
       text: navaid ? formatIdentWithFrequency(navaid) : point.ident,
       style: LABEL_STYLES.routePoint,
       spacingPx: ROUTE_POINT_SPACING_PX,
-      labelDirections: isRising ? BESIDE_RISING_LINE : BESIDE_FALLING_LINE,
+      labelDirections: selectLabelDirections(route, index + 1, projection),
     };
   });
   const isFix = ({ position }: ChartPoint): boolean => position.kind === 'FIX';

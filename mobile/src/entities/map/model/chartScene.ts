@@ -22,6 +22,7 @@ import {
   listNavPoints,
   listRouteEndPoints,
   listRoutePoints,
+  listTrackPoints,
   type ChartPoint,
 } from './chartPoints';
 import { LABEL_STYLES, LINE_STYLES, SYMBOLS } from './chartStyles';
@@ -93,8 +94,8 @@ export function buildChartScene(
     ...listRoutePoints(route, projection, detail.hasFrequencies ? features.navpoints : []),
   ];
   const otherPoints = [
-    ...(detail.hasTrackPoints ? tracks.flatMap(({ points }) => points) : []).map(
-      createPlainChartPoint,
+    ...(detail.hasTrackPoints ? tracks : []).flatMap(({ points }) =>
+      listTrackPoints(points, projection),
     ),
     ...listNavPoints(features, detail, zoom),
   ];

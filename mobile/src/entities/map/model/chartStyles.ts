@@ -153,6 +153,7 @@ export const LABEL_STYLES = {
   ndb: { color: 'good', fontSizePx: 10, isBold: true, background: 'none' },
   fix: { color: 'quiet', fontSizePx: 10, isBold: false, background: 'none' },
   airway: { color: 'airway', fontSizePx: 9, isBold: false, background: 'box' },
+  trackPoint: { color: 'quiet', fontSizePx: 10, isBold: false, background: 'halo' },
   track: { color: 'airway', fontSizePx: 11, isBold: true, background: 'halo' },
   mutedTrack: { color: 'quiet', fontSizePx: 11, isBold: true, background: 'halo' },
 } satisfies Record<string, LabelStyle>;

@@ -3,7 +3,14 @@ import { Image, type ImageProps } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import type { RasterOverlay } from '../mapPainter';
-import { clamp, computeZoom, listTiles, type Camera, type Viewport } from '../model';
+import {
+  clamp,
+  computeWorldSizePx,
+  computeZoom,
+  listTiles,
+  type Camera,
+  type Viewport,
+} from '../model';
 import { WorldLayer } from './WorldLayer';
 
 interface RasterLayerProps {
@@ -26,26 +33,20 @@ function RetryingImage({
   return <Image key={attempt} onError={handleError} {...imageProps} />;
 }
 
-/** Tiles are laid out from a fixed origin, so that a pan leaves the loaded ones mounted. */
-function TileGrid({
-  raster: { urlTemplate, tileSizePx, opacity, onTileError },
-  viewport,
-  liveCamera,
-  tileZoom,
-}: RasterLayerProps & { tileZoom: number }): ReactElement {
-  const columnCount = 2 ** tileZoom;
-  const [origin] = useState({
-    column: Math.floor(viewport.camera.x * columnCount),
-    row: Math.floor(viewport.camera.y * columnCount),
-  });
-  const camera = {
-    x: origin.column / columnCount,
-    y: origin.row / columnCount,
-    zoom: computeZoom(columnCount * tileSizePx),
-  };
+/** Tiles are laid out from the camera at mounting, so that a pan leaves the loaded ones in place. */
+function TileGrid({ raster, viewport, liveCamera }: RasterLayerProps): ReactElement {
+  const { urlTemplate, tileSizePx, maxTileZoom, opacity, onTileError } = raster;
+  const [origin] = useState(viewport.camera);
+  const tileZoom = clamp(Math.round(origin.zoom - computeZoom(tileSizePx)), 0, maxTileZoom);
+  // Whole pixels, because a fractional edge shows as a hairline between two tiles.
+  const computeEdgePx = (tileIndex: number, axis: 'x' | 'y'): number =>
+    Math.round((tileIndex / 2 ** tileZoom - origin[axis]) * computeWorldSizePx(origin.zoom));
 
   return (
-    <WorldLayer viewport={{ camera, size: { width: 0, height: 0 } }} liveCamera={liveCamera}>
+    <WorldLayer
+      viewport={{ camera: origin, size: { width: 0, height: 0 } }}
+      liveCamera={liveCamera}
+    >
       {listTiles(viewport, tileZoom).map(({ column, x, y }) => (
         <RetryingImage
           key={`${column}/${y}`}
@@ -56,13 +57,14 @@ function TileGrid({
               .replace('{x}', `${x}`)
               .replace('{y}', `${y}`),
           }}
+          fadeDuration={0}
           onTileError={onTileError}
           style={{
             position: 'absolute',
-            left: (column - origin.column) * tileSizePx,
-            top: (y - origin.row) * tileSizePx,
-            width: tileSizePx,
-            height: tileSizePx,
+            left: computeEdgePx(column, 'x'),
+            top: computeEdgePx(y, 'y'),
+            width: computeEdgePx(column + 1, 'x') - computeEdgePx(column, 'x'),
+            height: computeEdgePx(y + 1, 'y') - computeEdgePx(y, 'y'),
             opacity,
           }}
         />
@@ -72,8 +74,5 @@ function TileGrid({
 }
 
 export function RasterLayer(props: RasterLayerProps): ReactElement {
-  const { tileSizePx, maxTileZoom } = props.raster;
-  const exactTileZoom = props.viewport.camera.zoom - computeZoom(tileSizePx);
-  const tileZoom = clamp(Math.round(exactTileZoom), 0, maxTileZoom);
-  return <TileGrid key={tileZoom} {...props} tileZoom={tileZoom} />;
+  return <TileGrid key={props.viewport.camera.zoom} {...props} />;
 }

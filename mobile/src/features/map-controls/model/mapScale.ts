@@ -3,7 +3,7 @@ import { convertDistance, formatInteger, type Units } from '@thirty-west/core/un
 
 import { computeWorldSizePx, unprojectFromWorld, type Camera } from '@/shared/map/model';
 
-export const MAX_SCALE_WIDTH_PX = 110;
+const MAX_SCALE_WIDTH_PX = 110;
 
 /** The longest round distance (1, 2 or 5 times a power of ten) that fits, at the view's centre. */
 export function computeMapScale(camera: Camera, units: Units): { label: string; widthPx: number } {

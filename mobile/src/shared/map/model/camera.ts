@@ -29,7 +29,7 @@ export interface Viewport {
 
 export const MAX_ZOOM = 10;
 /** A scene extends this far beyond each edge of the view, so that a pan reveals drawn content. */
-export const OVERSCAN_PX = 192;
+const OVERSCAN_PX = 192;
 const REDRAW_DISTANCE_PX = 0.8 * OVERSCAN_PX;
 /** Zooming out by more than this shrinks the drawn scene to less than the view. */
 const REDRAW_ZOOM_OUT = 0.5;

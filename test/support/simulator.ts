@@ -10,7 +10,7 @@ export const RETRY_INTERVAL_MS = 5000;
 const STREAM_INTERVAL_MS = 500;
 
 /** A stand-in bridge that repeats a state, so that a slow test never sees a timeout by accident. */
-export async function startTestBridge() {
+async function startTestBridge() {
   let bridge = await startStandInBridge();
   const { address } = bridge;
   let streamedState: AircraftState | null = null;

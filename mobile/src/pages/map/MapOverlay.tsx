@@ -7,7 +7,7 @@ import { SPACING } from '@/shared/theme';
 import { PassthroughView } from '@/shared/ui';
 
 interface MapOverlayProps {
-  /** Above the toolbar, across the whole column. */
+  /** Above the toolbar, or beside it in landscape. */
   banner?: ReactNode;
   toolbar: ReactNode;
   chips: ReactNode;
@@ -31,20 +31,27 @@ export function MapOverlay({
 }: MapOverlayProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   const tabBarHeight = useBottomTabBarHeight();
+  const hasTwoColumns = isLandscape && Boolean(banner);
   return (
     <PassthroughView
       className="absolute justify-between"
       style={{ top: top + SPACING.sm, bottom: tabBarHeight + SPACING.sm, left, right }}
     >
       <PassthroughView
-        className="w-full max-w-column gap-sm self-center"
+        className={clsx('w-full self-center', hasTwoColumns ? 'flex-row' : 'max-w-column gap-sm')}
         onLayout={({ nativeEvent: { layout } }) => {
           if (layout.height > 0) onHeaderHeightChange(layout.height);
         }}
       >
-        {banner && <PassthroughView className="px-lg">{banner}</PassthroughView>}
-        <PassthroughView className="flex-row gap-sm px-lg">{toolbar}</PassthroughView>
-        {chips}
+        {banner && (
+          <PassthroughView className={hasTwoColumns ? 'w-2/5 pl-lg' : 'px-lg'}>
+            {banner}
+          </PassthroughView>
+        )}
+        <PassthroughView className={clsx('gap-sm', hasTwoColumns && 'flex-1')}>
+          <PassthroughView className="flex-row gap-sm px-lg">{toolbar}</PassthroughView>
+          {chips}
+        </PassthroughView>
       </PassthroughView>
       <PassthroughView className="flex-1 flex-row items-end gap-sm px-lg pt-sm">
         <PassthroughView className="flex-1 items-start gap-sm">{notes}</PassthroughView>

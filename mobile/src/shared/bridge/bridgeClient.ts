@@ -1,6 +1,6 @@
 import type { NetworkAddress, SimSample } from '@thirty-west/core/simulator';
 
-export interface BridgeListener {
+interface BridgeListener {
   onOpen(): void;
   /** The valid samples of one frame, oldest first; never empty. */
   onSamples(samples: SimSample[]): void;

@@ -1,0 +1,57 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import {
+  DIAGRAM_DATA_DIRECTORY,
+  writeRecordFile,
+  type RecordFileName,
+} from '@thirty-west/server/charts/diagram/data/recordFile';
+import type { LayoutRecord } from '@thirty-west/server/charts/diagram/data/records';
+
+import { matchAptAirports } from '../airports/matchAptAirports.ts';
+import { readAirports, type SourceAirport } from '../airports/readAirports.ts';
+import type { AptAirport } from '../dat/aptDat.ts';
+import { parseCycle, readDatFile } from '../dat/datFile.ts';
+import { createAirportRecord } from './airportRecord.ts';
+import { createLayoutRecord } from './layoutRecord.ts';
+import { matchRecodedAirports } from './matchRecodedAirports.ts';
+
+/** The airport database does not record its own date. */
+const AIRPORT_DATABASE_DATE = 'February 2026';
+
+function readNotice(name: RecordFileName): string {
+  return readFileSync(join(DIAGRAM_DATA_DIRECTORY, `${name}.NOTICE.txt`), 'utf8');
+}
+
+function createLayoutRecords(
+  matches: Iterable<[SourceAirport, AptAirport]>,
+): Map<string, LayoutRecord> {
+  const layouts = new Map<string, LayoutRecord>();
+  for (const [{ icao }, aptAirport] of matches) {
+    const layout = createLayoutRecord(aptAirport);
+    if (layout) layouts.set(icao, layout);
+  }
+  return layouts;
+}
+
+/** Writes one file for each source, because the two share-alike licences cannot cover one file. */
+export async function compileDiagramData(sourceDirectory: string): Promise<void> {
+  const airports = readAirports();
+  const aptText = readDatFile(sourceDirectory, 'apt');
+  const layouts = createLayoutRecords(matchAptAirports(airports, aptText));
+  const unmatchedAirports = airports.filter(({ icao }) => !layouts.has(icao));
+  const recodedLayouts = createLayoutRecords(matchRecodedAirports(unmatchedAirports, aptText));
+
+  await Promise.all([
+    writeRecordFile(
+      'airports',
+      { notice: readNotice('airports'), date: AIRPORT_DATABASE_DATE },
+      airports.map((airport) => [airport.icao, createAirportRecord(airport)]),
+    ),
+    writeRecordFile(
+      'layouts',
+      { notice: readNotice('layouts'), date: `cycle ${parseCycle(aptText)}` },
+      [...layouts, ...recodedLayouts],
+    ),
+  ]);
+}

@@ -1,5 +1,8 @@
+const { buildPdfViewer } = require('@thirty-west/mobile/pdf-viewer/buildPdfViewer');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+
+buildPdfViewer();
 
 const config = getDefaultConfig(__dirname);
 // expo-sqlite runs as WebAssembly in a browser.

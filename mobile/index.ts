@@ -8,8 +8,10 @@ import { createWorkletSearchThread } from '@/entities/navigation/model/workletSe
 import { createBackendClient } from '@/shared/api';
 import { webSocketBridgeClient } from '@/shared/bridge';
 import { zeroconfDiscovery } from '@/shared/bridge/zeroconfDiscovery';
+import { systemDocumentFiles } from '@/shared/device/systemDocumentFiles';
 import { systemFileSharing } from '@/shared/device/systemFileSharing';
 import { createMapboxPainter } from '@/shared/map/mapbox/createMapboxPainter';
+import { webViewHtmlHost } from '@/shared/pdf/webViewHtmlHost';
 import { copyAndOpenAssetDatabase, createUserDatabase } from '@/shared/storage';
 
 const buildSettings: { backendUrl?: string; mapboxToken?: string } =
@@ -21,7 +23,9 @@ registerRootComponent(
     clock: systemClock,
     backend: createBackendClient(buildSettings.backendUrl),
     userDatabase: createUserDatabase(),
+    documentFiles: systemDocumentFiles,
     fileSharing: systemFileSharing,
+    htmlHost: webViewHtmlHost,
     bridgeClient: webSocketBridgeClient,
     bridgeDiscovery: zeroconfDiscovery,
     HostedMapPainter: createMapboxPainter(buildSettings.mapboxToken),

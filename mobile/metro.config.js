@@ -1,6 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+const { buildPdfViewer } = require('./pdf-viewer/buildPdfViewer');
+
+buildPdfViewer();
+
 module.exports = withNativeWind(getDefaultConfig(__dirname), {
   input: './src/app/global.css',
   disableTypeScriptGeneration: true,

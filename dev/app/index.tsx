@@ -9,7 +9,9 @@ import { createBackendClient } from '@/shared/api';
 import { webSocketBridgeClient } from '@/shared/bridge';
 import { createUserDatabase } from '@/shared/storage';
 
+import { browserDocumentFiles } from './browserDocumentFiles';
 import { downloadFileSharing } from './downloadFileSharing';
+import { createFrameHtmlHost } from './frameHtmlHost';
 import { openAssetDatabaseInMemory } from './openAssetDatabaseInMemory';
 import { PreviewFrame } from './PreviewFrame';
 import { createWorkerSearchThread } from './search/createWorkerSearchThread';
@@ -34,6 +36,11 @@ const App = createApp({
   bridgeDiscovery: createStandInDiscovery(
     pageParams.get('discovery') ?? process.env.EXPO_PUBLIC_BRIDGE_ADDRESS,
   ),
+  documentFiles: {
+    ...browserDocumentFiles,
+    writeBytes: injectStorageFault(browserDocumentFiles.writeBytes),
+  },
+  htmlHost: createFrameHtmlHost(),
   fileSharing: { shareFile: injectStorageFault(downloadFileSharing.shareFile) },
 });
 

@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { AircraftPickerPage } from '@/pages/aircraft-picker';
+import { AirportChartsPage } from '@/pages/airport-charts';
+import { ChartViewerPage } from '@/pages/chart-viewer';
 import { DataSourcesPage } from '@/pages/data-sources';
 import { PlanEditorPage } from '@/pages/plan-editor';
 import { PlanSummaryPage } from '@/pages/plan-summary';
@@ -30,6 +32,13 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="AircraftPicker" component={AircraftPickerPage} />
         <Stack.Screen name="PlanTracks" component={PlanTracksPage} />
         <Stack.Screen name="PlanSummary" component={PlanSummaryPage} />
+        <Stack.Screen name="AirportCharts" component={AirportChartsPage} />
+        <Stack.Screen
+          name="ChartViewer"
+          component={ChartViewerPage}
+          // From iOS 26 a swipe anywhere goes back by default, which would take over panning.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="DataSources" component={DataSourcesPage} />
       </Stack.Navigator>
     </NavigationContainer>

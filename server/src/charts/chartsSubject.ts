@@ -22,7 +22,7 @@ function describeDiagram({ airfield, edition }: Diagram): PublishedChart {
     title: 'Airport diagram',
     url: `/charts/${airfield.airport.icao}/diagram.pdf?edition=${edition}`,
     edition,
-    source: 'Thirty West',
+    source: 'Drawn by Thirty West',
   };
 }
 

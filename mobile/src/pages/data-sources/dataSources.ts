@@ -58,10 +58,11 @@ export const DATA_SOURCE_GROUPS: { title: string; sources: DataSource[] }[] = [
     ],
   },
   {
-    title: 'Type and icons',
+    title: 'Type, icons and software',
     sources: [
       { title: 'Inter', credit: 'The Inter Project Authors. SIL Open Font License 1.1.' },
       { title: 'Ionicons', credit: 'Ionic. MIT License.' },
+      { title: 'PDF.js', credit: 'Mozilla Foundation. Apache License 2.0.' },
     ],
   },
 ];

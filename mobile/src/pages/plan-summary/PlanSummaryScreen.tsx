@@ -18,6 +18,7 @@ import {
 import { useServices } from '@/shared/services';
 import { Button, ScrollContent, StickyActions } from '@/shared/ui';
 
+import { ChartsSection } from './ChartsSection';
 import { WeatherSection } from './WeatherSection';
 
 export function PlanSummaryScreen({ plan }: { plan: FlightPlan }): ReactElement {
@@ -40,6 +41,10 @@ export function PlanSummaryScreen({ plan }: { plan: FlightPlan }): ReactElement 
     navigation.navigate('PlanTracks');
   }
 
+  function openCharts(icao: string): void {
+    navigation.navigate('AirportCharts', { icao });
+  }
+
   return (
     <>
       <ScrollContent>
@@ -49,6 +54,7 @@ export function PlanSummaryScreen({ plan }: { plan: FlightPlan }): ReactElement 
         <FuelSection {...sectionProps} />
         <OceanicSection plan={plan} flight={flight} />
         <WeatherSection plan={plan} />
+        <ChartsSection plan={plan} onOpenCharts={openCharts} />
         <RouteTextSection plan={plan} />
         <NavLogSection {...sectionProps} onPressPoint={panel.showPoint} />
       </ScrollContent>
@@ -56,10 +62,7 @@ export function PlanSummaryScreen({ plan }: { plan: FlightPlan }): ReactElement 
         <Button variant="secondary" label="Open map" className="flex-1" onPress={openMap} />
         <Button label="Export" className="flex-1" onPress={() => setIsExporting(true)} />
       </StickyActions>
-      <InformationPanel
-        panel={panel}
-        onOpenCharts={(icao) => navigation.navigate('AirportCharts', { icao })}
-      />
+      <InformationPanel panel={panel} onOpenCharts={openCharts} />
       {isExporting && <ExportSheet plan={plan} onClose={() => setIsExporting(false)} />}
     </>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useNavCycle } from '@/entities/navigation';
 import { useSettings, useSettingsUpdate } from '@/entities/settings';
 import { ReserveSettings, UnitSettings, WeatherOpacitySetting } from '@/features/edit-settings';
+import { DownloadedChartsSection } from '@/features/manage-charts';
 import type { TabPageProps } from '@/shared/navigation';
 import {
   Badge,
@@ -38,6 +39,9 @@ export function SettingsPage({ navigation }: TabPageProps<'Settings'>): ReactEle
         <UnitSettings settings={settings} onChange={updateSettings} />
         <ReserveSettings settings={settings} onChange={updateSettings} />
         <WeatherOpacitySetting settings={settings} onChange={updateSettings} />
+        <DownloadedChartsSection
+          onOpenAirport={(icao) => navigation.navigate('AirportCharts', { icao })}
+        />
         <Section title="More">
           <RowGroup>
             <ListRow icon="git-merge-outline" title="SID/STAR" trailing={comingSoonBadge} />

@@ -10,6 +10,8 @@ export interface BackendRequest<Result> {
   responseType?: 'json' | 'arraybuffer';
   timeoutMs?: number;
   signal?: AbortSignal;
+  /** Receives the fraction of the body that has arrived, or 0 while its length is unknown. */
+  onProgress?: (fraction: number) => void;
   /** Validates the response and throws when it breaks the contract. Header names are lower case. */
   parse: (body: unknown, headers: Record<string, unknown>) => Result;
 }
@@ -25,10 +27,16 @@ export function createBackendClient(url: string | undefined): BackendClient {
   const baseUrl = url ? url.replace(/\/+$/, '') : null;
 
   async function sendRequest(request: BackendRequest<unknown>): Promise<AxiosResponse<unknown>> {
-    const { path, params, responseType, signal, timeoutMs = DEFAULT_TIMEOUT_MS } = request;
+    const { path, params, responseType, signal, onProgress } = request;
     if (!baseUrl) throw new BackendError('unreachable', path);
     try {
-      return await axios.get(baseUrl + path, { params, responseType, signal, timeout: timeoutMs });
+      return await axios.get(baseUrl + path, {
+        params,
+        responseType,
+        signal,
+        timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+        onDownloadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
+      });
     } catch (error) {
       const hasResponse = isAxiosError(error) && error.response !== undefined;
       throw new BackendError(hasResponse ? 'refused' : 'unreachable', path, error);

@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PublishedChart } from '@thirty-west/core/charts';
 
 export type TabRoutes = {
   Plans: undefined;
@@ -19,6 +20,7 @@ export type StackRoutes = {
   PlanTracks: undefined;
   PlanSummary: { planId: string };
   AirportCharts: { icao: string };
+  ChartViewer: { icao: string; chart: PublishedChart };
   DataSources: undefined;
 };
 

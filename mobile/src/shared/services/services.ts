@@ -4,8 +4,10 @@ import { createContext, use } from 'react';
 
 import type { BackendClient } from '@/shared/api';
 import type { BridgeClient, BridgeDiscovery } from '@/shared/bridge';
+import type { DocumentFiles } from '@/shared/device/documentFiles';
 import type { FileSharing } from '@/shared/device/fileSharing';
 import type { HostedMapPainter } from '@/shared/map/mapPainter';
+import type { HtmlHost } from '@/shared/pdf';
 import type { UserDatabase } from '@/shared/storage';
 
 /** Everything the app talks to. An entry point hands these to `createApp`. */
@@ -13,7 +15,9 @@ export interface AppServices extends NavServices {
   clock: Clock;
   backend: BackendClient;
   userDatabase: UserDatabase;
+  documentFiles: DocumentFiles;
   fileSharing: FileSharing;
+  htmlHost: HtmlHost;
   bridgeClient: BridgeClient;
   bridgeDiscovery: BridgeDiscovery;
   /** Null in a build without a map token, which draws the bundled chart instead. */

@@ -1,0 +1,2 @@
+export { useChartList } from './model/chartListState';
+export * from './ui/ChartList';

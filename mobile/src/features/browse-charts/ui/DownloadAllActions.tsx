@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import {
+  cancelChartDownload,
+  findMissingEdition,
+  formatChartCount,
+  useChartDownloader,
+  useDownloadCount,
+  type Chart,
+} from '@/entities/chart';
+import { Button, Notice, ProgressBar, StickyActions, Text } from '@/shared/ui';
+
+interface DownloadAllActionsProps {
+  /** The charts on screen. */
+  charts: Chart[];
+  isFiltered: boolean;
+}
+
+export function DownloadAllActions({
+  charts,
+  isFiltered,
+}: DownloadAllActionsProps): ReactElement | null {
+  const { queueCharts } = useChartDownloader();
+  const missingEditions = charts.flatMap((chart) => findMissingEdition(chart) ?? []);
+  const activeCount = useDownloadCount(missingEditions, 'active');
+  const failedCount = useDownloadCount(missingEditions, 'failed');
+  if (missingEditions.length === 0) return null;
+
+  if (activeCount > 0 && activeCount + failedCount === missingEditions.length) {
+    const downloadedCount = charts.length - missingEditions.length;
+    const progress = (
+      <View className="gap-sm">
+        <Text size="detail" color="secondary" isTabular>
+          {`Downloaded ${downloadedCount} of ${charts.length}`}
+        </Text>
+        <ProgressBar
+          accessibilityLabel="Downloading charts"
+          fraction={downloadedCount / charts.length}
+        />
+      </View>
+    );
+    return (
+      <StickyActions status={progress}>
+        <Button
+          variant="secondary"
+          label="Cancel downloads"
+          className="flex-1"
+          onPress={() => missingEditions.forEach(cancelChartDownload)}
+        />
+      </StickyActions>
+    );
+  }
+
+  const scope = isFiltered ? 'results' : 'all';
+  const failureMessage = `Couldn’t download ${formatChartCount(failedCount)}.`;
+  return (
+    <StickyActions status={failedCount > 0 && <Notice tone="danger" message={failureMessage} />}>
+      <Button
+        icon="download-outline"
+        label={charts.length === 1 ? 'Download' : `Download ${scope} (${missingEditions.length})`}
+        className="flex-1"
+        onPress={() => queueCharts(missingEditions)}
+      />
+    </StickyActions>
+  );
+}

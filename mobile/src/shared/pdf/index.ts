@@ -1,0 +1,2 @@
+export type * from './htmlHost';
+export * from './usePdfViewer';

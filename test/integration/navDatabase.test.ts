@@ -66,6 +66,7 @@ describe('getAirport', () => {
 describe('suggestAirports', () => {
   test.each([
     ['jfk', 'KJFK'],
+    ['John F. Kennedy', 'KJFK'],
     ['  kjfk\n', 'KJFK'],
     ['new york jfk', 'KJFK'],
     ['EGL', 'EGLL'],

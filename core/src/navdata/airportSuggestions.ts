@@ -16,9 +16,11 @@ function selectAirports(
   condition: string,
   params: string[],
 ): Promise<AirportSummary[]> {
+  // The subquery sorts on an index alone, so only the chosen rows are read.
   return query(
-    `SELECT ${AIRPORT_COLUMNS} FROM airports WHERE ${condition}
-     ORDER BY rank LIMIT ${MAX_CANDIDATE_COUNT}`,
+    `SELECT ${AIRPORT_COLUMNS} FROM airports WHERE rank IN (
+       SELECT rank FROM airports WHERE ${condition} ORDER BY rank LIMIT ${MAX_CANDIDATE_COUNT}
+     ) ORDER BY rank`,
     params,
   );
 }
@@ -35,14 +37,15 @@ function findByWords(query: SqlQuery, words: string[]): Promise<AirportSummary[]
   );
 }
 
+/** Omits the words that match thousands of airports and so narrow nothing. */
 function parseTypedWords(text: string): string[] {
-  return (
-    splitSearchWords(text)
-      .filter((word) => word !== IGNORED_SEARCH_WORD)
-      // "heathrow airp" is the ignored word half typed.
-      .filter((word, index) => index === 0 || !IGNORED_SEARCH_WORD.startsWith(word))
-      .slice(0, MAX_WORD_COUNT)
-  );
+  const words = splitSearchWords(text).filter((word) => word !== IGNORED_SEARCH_WORD);
+  const significantWords = words.filter((word, index) => {
+    const isInitial = word.length === 1 && index < words.length - 1;
+    const isIgnoredWordPrefix = index > 0 && IGNORED_SEARCH_WORD.startsWith(word);
+    return !isInitial && !isIgnoredWordPrefix;
+  });
+  return significantWords.slice(0, MAX_WORD_COUNT);
 }
 
 function containsWholeWords({ name, city }: AirportSummary, words: string[]): boolean {

@@ -9,7 +9,8 @@ export interface ChartDetail {
   airwayLayer: AirwayLayer | null;
   hasTrackNames: boolean;
   hasTrackPoints: boolean;
-  hasRouteAirwayNames: boolean;
+  /** Names along the legs of the route and of the tracks. */
+  hasLegNames: boolean;
   hasAirwayNames: boolean;
   hasFrequencies: boolean;
 }
@@ -20,7 +21,7 @@ const MIN_ZOOMS = {
   airways: { HIGH: 4.25, LOW: 4.75 },
   trackNames: 2.25,
   trackPoints: 3.75,
-  routeAirwayNames: 3.25,
+  legNames: 2.75,
   airwayNames: 6.25,
   frequencies: 6.75,
 };
@@ -39,7 +40,7 @@ export function selectChartDetail(zoom: number, airwayLayer: AirwayLayer | null)
     airwayLayer: airwayLayer && zoom >= MIN_ZOOMS.airways[airwayLayer] ? airwayLayer : null,
     hasTrackNames: zoom >= MIN_ZOOMS.trackNames,
     hasTrackPoints: zoom >= MIN_ZOOMS.trackPoints,
-    hasRouteAirwayNames: zoom >= MIN_ZOOMS.routeAirwayNames,
+    hasLegNames: zoom >= MIN_ZOOMS.legNames,
     hasAirwayNames: zoom >= MIN_ZOOMS.airwayNames,
     hasFrequencies: zoom >= MIN_ZOOMS.frequencies,
   };

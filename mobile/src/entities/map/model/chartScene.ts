@@ -54,7 +54,7 @@ function buildRouteLines({ route, alternate }: ChartContent, stepDeg: number): L
 }
 
 function listRouteLegs(route: readonly RoutePoint[], detail: ChartDetail): NamedLeg[] {
-  if (!detail.hasRouteAirwayNames) return [];
+  if (!detail.hasLegNames) return [];
   return listLegs(route).flatMap(([from, to]) =>
     to.via ? { from, to, text: to.via, style: LABEL_STYLES.routeAirway } : [],
   );
@@ -133,8 +133,8 @@ export function buildChartScene(
   routePoints.forEach(placePoint);
   listRouteLegs(route, detail).forEach(placeLeg);
   otherPoints.forEach(placePoint);
-  if (detail.hasTrackPoints) listTrackLegs(tracks).forEach(placeLeg);
-  else if (detail.hasTrackNames) labels.push(...placeTrackLabels(tracks, layout, projection));
+  if (detail.hasTrackNames) labels.push(...placeTrackLabels(tracks, layout, projection));
+  if (detail.hasLegNames) listTrackLegs(tracks).forEach(placeLeg);
   listAirwayLegs(features, detail).forEach(placeLeg);
 
   const stepDeg = computeGreatCircleStepDeg(zoom);

@@ -84,6 +84,10 @@ describe('suggestAirports', () => {
     expect((await suggestCodes(text))[0]).toBe(expected);
   });
 
+  test('takes one letter as the start of an ICAO code', async () => {
+    expect((await suggestCodes('k')).join(' ')).toMatch(/^(K[A-Z]{3} ?){8}$/);
+  });
+
   test('offers the large airports of a city first', async () => {
     expect((await suggestCodes('london')).slice(0, 4)).toEqual(['EGLL', 'EGKK', 'EGSS', 'EGGW']);
   });

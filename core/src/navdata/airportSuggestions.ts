@@ -37,15 +37,12 @@ function findByWords(query: SqlQuery, words: string[]): Promise<AirportSummary[]
   );
 }
 
-/** Omits the words that match thousands of airports and so narrow nothing. */
-function parseTypedWords(text: string): string[] {
-  const words = splitSearchWords(text).filter((word) => word !== IGNORED_SEARCH_WORD);
-  const significantWords = words.filter((word, index) => {
-    const isInitial = word.length === 1 && index < words.length - 1;
-    const isIgnoredWordPrefix = index > 0 && IGNORED_SEARCH_WORD.startsWith(word);
-    return !isInitial && !isIgnoredWordPrefix;
-  });
-  return significantWords.slice(0, MAX_WORD_COUNT);
+/** Omits single letters and "airport", even half typed: each matches thousands of airports. */
+function selectSignificantWords(typedWords: string[]): string[] {
+  return typedWords
+    .filter((word) => word.length > 1 && word !== IGNORED_SEARCH_WORD)
+    .filter((word, index) => index === 0 || !IGNORED_SEARCH_WORD.startsWith(word))
+    .slice(0, MAX_WORD_COUNT);
 }
 
 function containsWholeWords({ name, city }: AirportSummary, words: string[]): boolean {
@@ -57,13 +54,14 @@ const isLarge = ({ size }: AirportSummary): boolean => size === 'LARGE';
 const isLargeOrMedium = ({ size }: AirportSummary): boolean => size !== 'SMALL';
 
 export async function suggestAirports(query: SqlQuery, text: string): Promise<AirportSummary[]> {
-  const words = parseTypedWords(text);
-  if (words.length === 0) return [];
-  const code = words.join(' ').toUpperCase();
+  const typedWords = splitSearchWords(text);
+  if (typedWords.length === 0) return [];
+  const words = selectSignificantWords(typedWords);
+  const code = typedWords.join(' ').toUpperCase();
   const [byCode, byIcaoPrefix, byWords] = await Promise.all([
     selectAirports(query, 'icao = ? OR iata = ? OR alias = ?', [code, code, code]),
     selectAirports(query, 'icao BETWEEN ? AND ?', [code, code + LAST_CHARACTER]),
-    findByWords(query, words),
+    words.length > 0 ? findByWords(query, words) : [],
   ]);
   const byWholeWords = byWords
     .filter(isLargeOrMedium)

@@ -31,5 +31,6 @@ export * from './TextField';
 export * from './TextInput';
 export * from './tones';
 export * from './Touchable';
+export * from './useDeferredRows';
 export * from './ValueRow';
 export * from './ValueSheet';

@@ -1,5 +1,9 @@
 import {
-  convertToUnitVector, decodeRouteGraph, EDGE_DIRECTIONS, encodeRouteGraph, startSearch,
+  convertToUnitVector,
+  decodeRouteGraph,
+  EDGE_DIRECTIONS,
+  encodeRouteGraph,
+  startSearch,
 } from '@thirty-west/core/route';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -22,7 +26,9 @@ jest.mock('react-native-worklets', () => {
     if (value instanceof ArrayBuffer) return value.slice(0);
     if (Array.isArray(value)) return value.map((element) => copyToRuntime(element, context));
     if (typeof value !== 'object' || value === null) return value;
-    return Object.fromEntries(Object.entries(value).map(([key, field]) => [key, copyToRuntime(field, context)]));
+    return Object.fromEntries(
+      Object.entries(value).map(([key, field]) => [key, copyToRuntime(field, context)]),
+    );
   }
 
   return {
@@ -94,7 +100,10 @@ test('an abort stops the search after the current slice', async () => {
   const thread = await createLoadedThread();
   const controller = new AbortController();
 
-  const search = thread.findPaths(request, { signal: controller.signal, onProgress: () => controller.abort() });
+  const search = thread.findPaths(request, {
+    signal: controller.signal,
+    onProgress: () => controller.abort(),
+  });
 
   await expect(search).rejects.toMatchObject({ name: 'AbortError' });
   expect(scheduleOnRN).toHaveBeenCalledTimes(1);

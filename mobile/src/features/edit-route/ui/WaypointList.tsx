@@ -6,7 +6,7 @@ import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import { Icon, IconButton } from '@/shared/ui';
+import { Icon, IconButton, useDeferredRows } from '@/shared/ui';
 
 import { createWaypointRows, type WaypointRowModel } from '../model/waypointRows';
 import { WaypointRow } from './WaypointRow';
@@ -31,6 +31,7 @@ export const WaypointList = memo(function WaypointList({
   onChange,
 }: WaypointListProps): ReactElement {
   const rows = createWaypointRows(route.points, units);
+  const enrouteRows = useDeferredRows(rows.slice(1, -1));
   const renderAirport = (row: WaypointRowModel | undefined): ReactElement | undefined =>
     row && <WaypointRow row={row} />;
 
@@ -72,7 +73,7 @@ export const WaypointList = memo(function WaypointList({
     <View>
       {renderAirport(rows[0])}
       <Sortable.Grid
-        data={rows.slice(1, -1)}
+        data={enrouteRows}
         renderItem={({ item }) => renderWaypoint(item)}
         customHandle
         dragActivationDelay={0}

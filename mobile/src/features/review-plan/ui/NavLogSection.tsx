@@ -13,7 +13,7 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatVia } from '@/entities/plan';
-import { RowGroup, Section, Text, Touchable } from '@/shared/ui';
+import { RowGroup, Section, Text, Touchable, useDeferredRows } from '@/shared/ui';
 
 import type { SummarySectionProps } from '../model/sectionProps';
 
@@ -85,7 +85,7 @@ export function NavLogSection({
   settings,
   onPressPoint,
 }: NavLogSectionProps): ReactElement {
-  const entries = useMemo(() => computeNavLog(flight), [flight]);
+  const entries = useDeferredRows(useMemo(() => computeNavLog(flight), [flight]));
   return (
     <Section title="Nav log">
       <RowGroup>

@@ -1,6 +1,6 @@
 import { createDirectPoint, type RoutePoint } from '../../route/index.ts';
 import { formatTrackDesignator, type ResolvedTrack, type TrackPoint } from '../track.ts';
-import type { ConnectionDirection, ConnectionSearch } from './connectionSearch.ts';
+import { getPathEnd, type ConnectionDirection, type ConnectionSearch } from './connectionSearch.ts';
 
 /** A way across the ocean, from its entry point to its exit point. */
 export interface OceanPath {
@@ -34,9 +34,7 @@ async function connectToAirport(
   for (const searchedPath of paths) {
     if (routeByPath.has(searchedPath)) continue;
     const pendingPaths = paths.filter((path) => !routeByPath.has(path));
-    const endpoints = pendingPaths.map(({ points }) =>
-      points.at(direction === 'OUTBOUND' ? 0 : -1)!,
-    );
+    const endpoints = pendingPaths.map(({ points }) => getPathEnd(points, direction));
     const routes = await searchConnections(direction, endpoints, searchedPath.cruiseFt);
     pendingPaths.forEach((path, index) => {
       const route = routes[index]!;

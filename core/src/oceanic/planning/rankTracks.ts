@@ -58,20 +58,20 @@ export async function rankTracks(
 ): Promise<TrackRanking> {
   const { airports, aircraftId, cruiseFt, tracks } = request;
   const unsuitableTracks: TrackRanking['unsuitableTracks'] = [];
-  const paths: OceanPath[] = [];
+  const trackPaths: OceanPath[] = [];
   for (const track of tracks) {
     const reason = findUnsuitableReason(track, request);
     const trackCruiseFt = selectTrackCruiseFt(track, getAircraft(aircraftId), cruiseFt) ?? cruiseFt;
     if (reason) unsuitableTracks.push({ track, reason });
-    else paths.push({ track, points: track.points, cruiseFt: trackCruiseFt });
+    else trackPaths.push({ track, points: track.points, cruiseFt: trackCruiseFt });
   }
 
   const crossing = findOceanCrossing(airports.dep, airports.dest);
-  const searchConnections = createConnectionSearch(airports, routeFinder, control);
+  const searchConnections = createConnectionSearch(airports, trackPaths, routeFinder, control);
   const offTrackPoints = crossing && (await findOffTrackPath(request, crossing, searchConnections));
-  if (offTrackPoints) paths.push({ track: null, points: offTrackPoints, cruiseFt });
+  const offTrackPaths = offTrackPoints ? [{ track: null, points: offTrackPoints, cruiseFt }] : [];
 
-  const routes = await connectPaths(paths, searchConnections);
+  const routes = await connectPaths([...trackPaths, ...offTrackPaths], searchConnections);
   if (!offTrackPoints) {
     const airwayRequest = { ...airports, rules: 'IFR', routeType: 'AIRWAY', cruiseFt } as const;
     const waypoints = await routeFinder.findRoute(airwayRequest, control);

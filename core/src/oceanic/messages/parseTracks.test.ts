@@ -110,6 +110,7 @@ describe('parseTrackText', () => {
 
   it.each([
     ['DAIP', createDaipBody(PACIFIC_NOTAMS)],
+    ['titled DAIP', `Tonight's tracks\n${createDaipBody(PACIFIC_NOTAMS)}`],
     [
       'NMS',
       JSON.stringify({

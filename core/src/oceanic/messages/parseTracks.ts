@@ -16,11 +16,14 @@ import {
 import { parseNatMessages } from './natMessages.ts';
 import { parseNatParts } from './natParts.ts';
 import { parsePacificMessages } from './pacificMessages.ts';
+import { sliceBefore } from './text.ts';
 
 /** 1 MB. A day's messages for both oceans are under 50 kB. */
 export const MAX_TRACK_TEXT_LENGTH = 1024 * 1024;
 /** A day has about 40 tracks. */
 export const MAX_TRACK_COUNT = 200;
+
+const JSON_START = /(?:\[\s*)?\{\s*"/;
 
 /** A feed answered with something other than its tracks. It never means "no tracks today". */
 export class TrackFeedError extends Error {
@@ -79,8 +82,7 @@ export function parsePacificFeed(body: string, now: Date): ParsedTracks {
   return parsed;
 }
 
-function readAnyEnvelope(text: string, now: Date): TrackMessage[] | undefined {
-  if (!/^\s*(?:\[\s*)?\{\s*"/.test(text)) return readPage(text);
+function readJsonEnvelope(text: string, now: Date): TrackMessage[] | undefined {
   const document = parseJsonDocument(text);
   return (
     readNatFeed(document, now) ??
@@ -88,6 +90,14 @@ function readAnyEnvelope(text: string, now: Date): TrackMessage[] | undefined {
     readNmsResponse(document) ??
     readNotamSearchResponse(document)
   );
+}
+
+/** Undefined for JSON of an unknown shape. JSON further down follows a title, or is a page's script. */
+function readAnyEnvelope(text: string, now: Date): TrackMessage[] | undefined {
+  const textBeforeJson = sliceBefore(text, JSON_START);
+  const messages = readJsonEnvelope(text.slice(textBeforeJson.length), now);
+  const startsWithJson = textBeforeJson !== text && textBeforeJson.trim() === '';
+  return startsWithJson ? messages : (messages ?? readPage(text));
 }
 
 function rejectInput(description: string): ParsedTracks {

@@ -83,7 +83,7 @@ test('an upcoming track offers its departure time, and the summary has its clear
   await compareTracks(page);
   await getTrackCard(page, 'T').click();
   await expect(getButton(page, 'Fly track T')).toBeHidden();
-  await getButton(page, /^Depart Tomorrow/).click();
+  await getButton(page, /^Depart tomorrow/).click();
 
   await expect(getTrackCard(page, 'T')).toContainText('Fastest');
   const [rankedTime] = (await getTrackCard(page, 'T').textContent()).match(/\d h \d\d min/);

@@ -61,7 +61,7 @@ describe('generating an oceanic route', () => {
     ['No tracks are available', [], {}],
     ['No track suits this flight', BOTH_TRACKS, { airportPair: 'EGLL KJFK' }],
     ['No track is open when this flight crosses', BOTH_TRACKS, { now: AFTERNOON }],
-    ['Every track takes at least', [NORTHERN_TRACK], { airportPair: 'TJSJ LEMD' }],
+    ['Every track takes at least', [NORTHERN_TRACK], { airportPair: 'KMIA LEMD' }],
     ['No track system covers this flight', BOTH_TRACKS, { airportPair: 'EGLL LFPG' }],
   ])('routes off the tracks with the note "%s"', async (note, tracks, options) => {
     expect(await generate(tracks, options)).toMatchObject({

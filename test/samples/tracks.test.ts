@@ -2,9 +2,11 @@ import { readFileSync } from 'node:fs';
 
 import { computeLegDistancesNm } from '@thirty-west/core/geo';
 import { parseNatFeed, parseTrackText } from '@thirty-west/core/oceanic';
+import { rankTracksForPlan } from '@thirty-west/core/plan';
 import { describe, expect, it } from 'vitest';
 
 import { readTrackFile } from '../../dev/commands/readTrackFile.ts';
+import { createOceanicInputs, createPlanningContext } from '../support/oceanicPlanning.ts';
 import { resolveSamplePath } from './samplePath.ts';
 
 // File name, clock, westbound ids, eastbound ids.
@@ -62,4 +64,20 @@ it('parses a briefing identically in lower case, with CRLF, indentation and a he
   expect(parseTrackText(pastedText, new Date(clock))).toEqual(
     parseTrackText(text, new Date(clock)),
   );
+});
+
+it.each([
+  ['KJFK EGLL', SAMPLES[0], 'U V W X Y Z'],
+  ['EGLL KJFK', SAMPLES[0], 'A B C D E F'],
+  ['KLAX RJAA', SAMPLES[5], 'C E F J'],
+  ['RJTT KSFO', SAMPLES[6], '1 14 2 3'],
+  ['RJTT PHNL', SAMPLES[6], '11'],
+])('ranks the tracks that serve %s', async (airportPair, [fileName, clock], expectedIds) => {
+  const now = new Date(clock);
+  const { tracks } = await readTrackFile(resolveSamplePath('tracks', fileName), now);
+  const { trackOptions } = await rankTracksForPlan(
+    await createOceanicInputs(airportPair),
+    createPlanningContext(tracks, { now }),
+  );
+  expect(trackOptions.map(({ track }) => track.id).sort()).toEqual(expectedIds.split(' '));
 });

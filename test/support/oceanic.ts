@@ -7,7 +7,7 @@ import { getTextbox, startPlan } from './planning.ts';
 import { startTestBackend } from './testBackend.ts';
 
 /** An evening on which, on the daily schedule, no Atlantic track is active. */
-export const EVENING = new Date('2026-12-31T21:00:00Z');
+const EVENING = new Date('2026-12-31T21:00:00Z');
 
 /** A `test` whose page and server both stand at `EVENING`, with the app open on the plans list. */
 export const test = browserTest.extend<{ backend: Backend }, { workerBackend: Backend }>({

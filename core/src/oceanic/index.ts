@@ -9,7 +9,6 @@ export * from './planning/oceanSpan.ts';
 export * from './planning/rankTracks.ts';
 export * from './planning/recommendation.ts';
 export type * from './planning/request.ts';
-export type { UnsuitableReason } from './planning/suitability.ts';
 export * from './planning/trackLevel.ts';
 export * from './planning/trackWindow.ts';
 export * from './positions/corrections.ts';

@@ -1,7 +1,7 @@
 /** Text about tracks for the pilot. */
 import { formatUtcDay, formatUtcTime } from '../time/index.ts';
 import type { UnsuitableReason } from './planning/suitability.ts';
-import { getTrackStatus } from './planning/trackWindow.ts';
+import { getTrackStatus, isInWindow } from './planning/trackWindow.ts';
 import {
   formatTrackName,
   type PublishedTrack,
@@ -23,14 +23,22 @@ export const DIRECTION_NAMES: Record<TrackDirection, string> = {
 const LEVEL_STEP = 10;
 
 /** "23:10Z" today, otherwise with the day: "Tomorrow 01:00Z". */
-export function formatDayAndTime(time: Date | string, now: Date): string {
+function formatDayAndTime(time: Date | string, now: Date): string {
   const day = formatUtcDay(time, now);
   return day === formatUtcDay(now, now) ? formatUtcTime(time) : `${day} ${formatUtcTime(time)}`;
 }
 
-/** "01:00–08:00Z", or "Tomorrow 01:00–08:00Z" */
-export function formatTrackWindow({ validFrom, validTo }: ValidityWindow, now: Date): string {
-  return `${formatDayAndTime(validFrom, now).replace(/Z$/, '')}–${formatUtcTime(validTo)}`;
+/** "23:10Z", "tomorrow 07:00Z" or "9 Jan 07:00Z", for use inside a sentence. */
+export function formatDepartureTime(time: Date | string, now: Date): string {
+  return formatDayAndTime(time, now).replace(/^[A-Z]/, (initial) => initial.toLowerCase());
+}
+
+/** "01:00–08:00Z", or "Tomorrow 01:00–08:00Z" for a window of another day that is not active. */
+export function formatTrackWindow(window: ValidityWindow, now: Date): string {
+  const start = isInWindow(window, now)
+    ? formatUtcTime(window.validFrom)
+    : formatDayAndTime(window.validFrom, now);
+  return `${start.replace(/Z$/, '')}–${formatUtcTime(window.validTo)}`;
 }
 
 /** "FL340–380, 400". Only consecutive levels form a range, so a gap always shows. */

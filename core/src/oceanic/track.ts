@@ -4,14 +4,13 @@ import { positionSchema } from '../geo/index.ts';
 import { NAVPOINT_KINDS } from '../navdata/index.ts';
 
 export const TRACK_SYSTEMS = ['NAT', 'PACOTS'] as const;
-export const TRACK_DIRECTIONS = ['EAST', 'WEST'] as const;
 
 /** A track as its message gives it; the element type of `GET /tracks`. */
 export const publishedTrackSchema = z.object({
   /** The letter or number. It is reused daily, so it is not a key on its own. */
   id: z.string(),
   system: z.enum(TRACK_SYSTEMS),
-  direction: z.enum(TRACK_DIRECTIONS),
+  direction: z.enum(['EAST', 'WEST']),
   /** In flying order, spelled as in the message. */
   fixes: z.array(z.string()),
   validFrom: z.iso.datetime(),

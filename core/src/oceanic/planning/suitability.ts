@@ -7,7 +7,7 @@ import { selectTrackCruiseFt } from './trackLevel.ts';
 import { getTrackStatus } from './trackWindow.ts';
 
 /** No jet stream repays a route this much longer than the great circle. */
-const MAX_DISTANCE_RATIO = 1.25;
+const MAX_DISTANCE_RATIO = 1.18;
 
 export type UnsuitableReason =
   | 'EXPIRED'

@@ -1,5 +1,5 @@
 import type { MutationStatus } from '@tanstack/react-query';
-import { formatDayAndTime, formatTrackName } from '@thirty-west/core/oceanic';
+import { formatDepartureTime, formatTrackName } from '@thirty-west/core/oceanic';
 import type { RouteProposal } from '@thirty-west/core/plan';
 import type { ReactElement } from 'react';
 
@@ -19,7 +19,7 @@ function createAlternativeAction(
   now: Date,
 ): Action | undefined {
   if (!proposal?.route.track || !proposal.inputs.manualDepartAt) return undefined;
-  const departure = formatDayAndTime(proposal.inputs.manualDepartAt, now);
+  const departure = formatDepartureTime(proposal.inputs.manualDepartAt, now);
   return {
     label: `Depart ${departure} and fly ${formatTrackName(proposal.route.track)}`,
     onPress: () => applyRouteProposal(proposal),

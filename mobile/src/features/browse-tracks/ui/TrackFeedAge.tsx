@@ -10,12 +10,13 @@ interface TrackFeedAgeProps {
   now: Date;
 }
 
-/** "Updated 4 min ago" or "TMI 305 · 4 min ago", for a header. */
+/** For a header: "TMI 305 · 4 min ago", or "Updated" over "4 min ago", which fits beside a tab title. */
 export function TrackFeedAge({ state, tmi, now }: TrackFeedAgeProps): ReactElement | null {
   if (state.kind !== 'ready' || state.updatedAt === null) return null;
   return (
     <Text size="hint" color="quiet" className="max-w-[38%] text-right">
-      {`${tmi ? `TMI ${tmi} ·` : 'Updated'} ${formatAge(state.updatedAt, now)}`}
+      {tmi ? `TMI ${tmi} · ` : 'Updated\n'}
+      {formatAge(state.updatedAt, now)}
     </Text>
   );
 }

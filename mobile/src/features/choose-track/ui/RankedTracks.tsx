@@ -1,4 +1,8 @@
-import { formatDayAndTime, type OceanicOption, type TrackRanking } from '@thirty-west/core/oceanic';
+import {
+  formatDepartureTime,
+  type OceanicOption,
+  type TrackRanking,
+} from '@thirty-west/core/oceanic';
 import { formatDistance } from '@thirty-west/core/units';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -46,7 +50,7 @@ export function RankedTracks({
       />
       <Section
         title={`${waypoints[0]?.ident} to ${waypoints.at(-1)?.ident}`}
-        note={`${formatDistance(flight.profile.distanceNm, units)} · departs ${formatDayAndTime(ranking.departAt, now)}`}
+        note={`${formatDistance(flight.profile.distanceNm, units)} · departs ${formatDepartureTime(ranking.departAt, now)}`}
       >
         <View role="radiogroup" aria-label="Route across the ocean" className="gap-md">
           {createOptionCards({ ranking, units, now }).map((card) => (

@@ -1,4 +1,4 @@
-import { formatDayAndTime } from '@thirty-west/core/oceanic';
+import { formatDepartureTime } from '@thirty-west/core/oceanic';
 import { formatFlightLevel } from '@thirty-west/core/units';
 import type { ReactElement } from 'react';
 
@@ -35,7 +35,7 @@ export function TrackChoiceActions({
       {suggestedDepartAt && (
         <Button
           variant={canFly ? 'secondary' : 'primary'}
-          label={`Depart ${formatDayAndTime(suggestedDepartAt, now)}`}
+          label={`Depart ${formatDepartureTime(suggestedDepartAt, now)}`}
           className="flex-1"
           isDisabled={isOutdated}
           onPress={() => onSetDeparture(suggestedDepartAt)}

@@ -1,4 +1,4 @@
-import { formatDayAndTime, type ResolvedTrack } from '@thirty-west/core/oceanic';
+import { formatDepartureTime, type ResolvedTrack } from '@thirty-west/core/oceanic';
 import {
   checkTrack,
   createFlightInput,
@@ -50,7 +50,7 @@ export function TrackConflictNotices({
         };
       case 'SET_DEPARTURE':
         return {
-          label: `Depart ${formatDayAndTime(remedy.departAt, now)}`,
+          label: `Depart ${formatDepartureTime(remedy.departAt, now)}`,
           onPress: () => updateDraft({ manualDepartAt: remedy.departAt.toISOString() }),
         };
     }

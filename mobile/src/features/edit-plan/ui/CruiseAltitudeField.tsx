@@ -33,6 +33,7 @@ export function CruiseAltitudeField({
   function describeLevel(): string {
     if (!dep || !dest || !aircraft || cruiseFt === null) return 'Cruise altitude';
     if (trackLevelsFt.includes(cruiseFt)) return 'Cruise altitude · track level';
+    if (trackLevelsFt.length > 0) return 'Cruise altitude · not a track level';
     const direction = isEastbound(dep, dest) ? 'eastbound' : 'westbound';
     return `Cruise altitude · ${levelsFt.includes(cruiseFt) ? `${direction} level` : `non-standard ${direction}`}`;
   }

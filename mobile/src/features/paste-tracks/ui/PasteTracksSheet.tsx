@@ -5,7 +5,8 @@ import { Button, Sheet, Text, TextField } from '@/shared/ui';
 
 import { usePasteTracks } from '../model/usePasteTracks';
 
-const FIELD_STYLE = { height: 168 };
+/** Fixed, so that a long message scrolls inside the field and its error stays above the keyboard. */
+const FIELD_STYLE = { height: 120 };
 
 interface PasteTracksSheetProps {
   onAdded: (result: ParsedTracks) => void;

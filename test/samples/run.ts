@@ -1,4 +1,4 @@
-/** Runs the parsers against a directory of recorded third-party files: see docs/testing.md. */
+/** Runs the parsers against a directory of recorded third-party files: see docs/development.md. */
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';

@@ -33,9 +33,15 @@ async function showPage({ pageNumber, rotationDeg }: PageView): Promise<void> {
 }
 
 async function executeCommand(command: ViewerCommand): Promise<void> {
-  if (command.type === 'zoom') return zoomablePage.zoomBy(command.factor);
-  if (command.type === 'open') await openPdf(command.base64);
-  await showPage(command.view);
+  switch (command.type) {
+    case 'open':
+      await openPdf(command.base64);
+      return showPage(command.view);
+    case 'show':
+      return showPage(command.view);
+    case 'zoom':
+      return zoomablePage.zoomBy(command.factor);
+  }
 }
 
 let pendingCommands = Promise.resolve();

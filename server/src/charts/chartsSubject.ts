@@ -4,7 +4,7 @@ import { HTTPException } from 'hono/http-exception';
 import { createRouter } from '../http/router.ts';
 import type { Subject, SubjectContext } from '../subject.ts';
 import { chartListRoute, diagramRoute, faaChartRoute, PDF_MEDIA_TYPE } from './chartRoutes.ts';
-import { loadDiagramLibrary, type Diagram, type DiagramLibrary } from './diagram/diagramLibrary.ts';
+import { getDiagramLibrary, type Diagram } from './diagram/diagramLibrary.ts';
 import type { FaaFeed } from './faa/faaFeed.ts';
 import { createFaaIndexStore } from './faa/faaIndexStore.ts';
 import { createPdfCache } from './pdfCache.ts';
@@ -30,13 +30,11 @@ export function createChartsSubject(feed: FaaFeed, subjectContext: SubjectContex
   const faaIndexStore = createFaaIndexStore(feed, subjectContext);
   // Separate caches, so that a slow FAA cannot hold up our own diagrams.
   const [faaPdfs, diagramPdfs] = [createPdfCache(), createPdfCache()];
-  let pendingLibrary: Promise<DiagramLibrary> | undefined;
-  const getLibrary = (): Promise<DiagramLibrary> => (pendingLibrary ??= loadDiagramLibrary());
 
   const router = createRouter()
     .openapi(chartListRoute, async (context) => {
       const { icao } = context.req.valid('param');
-      const library = await getLibrary();
+      const library = await getDiagramLibrary();
       const faaIndex = faaIndexStore.getIndex();
       if (!faaIndex && FAA_COUNTRY_CODES.includes(library.findAirport(icao)?.countryCode ?? '')) {
         context.header(CHARTS_INCOMPLETE_HEADER, 'true');
@@ -49,7 +47,7 @@ export function createChartsSubject(feed: FaaFeed, subjectContext: SubjectContex
     .openapi(diagramRoute, async (context) => {
       const { icao } = context.req.valid('param');
       const pdf = await diagramPdfs.getPdf(icao, async () => {
-        const diagram = (await getLibrary()).findDiagram(icao);
+        const diagram = (await getDiagramLibrary()).findDiagram(icao);
         if (!diagram) throw new HTTPException(404, { message: `${icao} has no diagram` });
         return diagram.drawPdf();
       });

@@ -24,7 +24,7 @@ function computeEdition(airfield: Airfield): string {
   return createHash('sha256').update(content).digest('hex').slice(0, 12);
 }
 
-export async function loadDiagramLibrary(): Promise<DiagramLibrary> {
+async function loadDiagramLibrary(): Promise<DiagramLibrary> {
   const [airports, layouts] = await Promise.all([
     readRecordFile<AirportRecord>('airports'),
     readRecordFile<LayoutRecord>('layouts'),
@@ -45,4 +45,11 @@ export async function loadDiagramLibrary(): Promise<DiagramLibrary> {
       };
     },
   };
+}
+
+let pendingLibrary: Promise<DiagramLibrary> | undefined;
+
+/** Unpacks the data on the first call. */
+export function getDiagramLibrary(): Promise<DiagramLibrary> {
+  return (pendingLibrary ??= loadDiagramLibrary());
 }

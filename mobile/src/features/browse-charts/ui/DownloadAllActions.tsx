@@ -27,25 +27,24 @@ export function DownloadAllActions({
   const failedCount = useDownloadCount(missingEditions, 'failed');
   if (missingEditions.length === 0) return null;
 
-  if (activeCount > 0 && activeCount + failedCount === missingEditions.length) {
+  if (activeCount > 0) {
     const downloadedCount = charts.length - missingEditions.length;
-    const progress = (
-      <View className="gap-sm">
-        <Text size="detail" color="secondary" isTabular>
-          {`Downloaded ${downloadedCount} of ${charts.length}`}
-        </Text>
-        <ProgressBar
-          accessibilityLabel="Downloading charts"
-          fraction={downloadedCount / charts.length}
-        />
-      </View>
-    );
+    const totalCount = downloadedCount + activeCount;
     return (
-      <StickyActions status={progress}>
+      <StickyActions>
+        <View className="flex-1 justify-center gap-xs pr-sm">
+          <Text size="detail" weight="semibold" isTabular>
+            {`Downloaded ${downloadedCount} of ${totalCount}`}
+          </Text>
+          <ProgressBar
+            accessibilityLabel="Downloading charts"
+            fraction={downloadedCount / totalCount}
+          />
+        </View>
         <Button
           variant="secondary"
-          label="Cancel downloads"
-          className="flex-1"
+          label="Cancel"
+          accessibilityLabel="Cancel downloads"
           onPress={() => missingEditions.forEach(cancelChartDownload)}
         />
       </StickyActions>

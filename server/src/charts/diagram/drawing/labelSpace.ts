@@ -20,7 +20,7 @@ export type Box = Size & Placement;
 export interface LabelSpace {
   reserve(box: Box): void;
   /** Reserves and returns the first placement that is inside the frame and overlaps nothing. */
-  reserveFirstFree(size: Size, placements: Placement[]): Box | null;
+  reserveFirstFree(size: Size, placements: Iterable<Placement>): Box | null;
 }
 
 const MIN_GAP = 0.5;
@@ -81,15 +81,13 @@ export function createLabelSpace(frame: Rectangle): LabelSpace {
   return {
     reserve,
     reserveFirstFree({ width, height }, placements) {
-      const candidates = placements.map(({ center, angleDeg }) => ({
-        center,
-        angleDeg,
-        width,
-        height,
-      }));
-      const box = candidates.find(isFree) ?? null;
-      if (box) reserve(box);
-      return box;
+      for (const { center, angleDeg } of placements) {
+        const box = { center, angleDeg, width, height };
+        if (!isFree(box)) continue;
+        reserve(box);
+        return box;
+      }
+      return null;
     },
   };
 }

@@ -21,11 +21,13 @@ const BADGE_SIZE = { width: 17.5, height: 15 };
 const DIMENSION_STYLE = { size: 5.5, isBold: true, background: COLORS.paper };
 const DIMENSION_FRACTIONS = [0.5, 0.45, 0.55, 0.4, 0.6, 0.35, 0.65, 0.3, 0.7, 0.2, 0.8, 0.1, 0.9];
 
-/** Positions beyond a runway's end, the nearest first; moving off its centreline counts more. */
-const BADGE_OFFSETS = Array.from({ length: 16 }, (_, step) => -12 - 3 * step)
-  .flatMap((along) => Array.from({ length: 21 }, (_, step) => ({ along, across: 3 * (step - 10) })))
-  .map((offset) => ({ ...offset, cost: 1.2 * Math.abs(offset.across) - offset.along }))
-  .sort((left, right) => left.cost - right.cost);
+const BADGE_DISTANCE = 12;
+const BADGE_STEPS = Array.from({ length: 41 }, (_, index) => 3 * (index - 20));
+
+/** Shifts from a badge's position beyond its runway end, best first. Sideways counts for more. */
+const BADGE_SHIFTS = BADGE_STEPS.flatMap((along) =>
+  BADGE_STEPS.map((across) => ({ along, across, cost: Math.abs(along) + 1.2 * Math.abs(across) })),
+).sort((left, right) => left.cost - right.cost);
 
 function computeAxis({ convertToPage }: MapCanvas, { centerline }: PlacedRunway): Segment {
   return [convertToPage(centerline[0]), convertToPage(centerline[1])];
@@ -98,17 +100,18 @@ function drawBadge(document: PDFKit.PDFDocument, direction: RunwayDirection, box
   drawText(document, direction.heading, { x, y: y + 3.7 }, { ...style, size: 5 });
 }
 
+function* iterateBadgePlacements(axis: Segment): Generator<Placement> {
+  for (const { along, across } of BADGE_SHIFTS) {
+    yield { center: applyOffset(axis, along - BADGE_DISTANCE, across) };
+  }
+}
+
 export function drawRunwayBadges(canvas: MapCanvas, runways: PlacedRunway[]): void {
   const { document, labelSpace } = canvas;
   const badges = runways
     .flatMap((runway) => listDirections(canvas, runway))
     .flatMap((direction) => {
-      const box = labelSpace.reserveFirstFree(
-        BADGE_SIZE,
-        BADGE_OFFSETS.map(({ along, across }) => ({
-          center: applyOffset(direction.axis, along, across),
-        })),
-      );
+      const box = labelSpace.reserveFirstFree(BADGE_SIZE, iterateBadgePlacements(direction.axis));
       return box ? [{ direction, box }] : [];
     });
 

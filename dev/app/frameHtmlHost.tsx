@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef, type ReactElement } from 'react';
 
 import type { HtmlHost, HtmlViewProps } from '@/shared/pdf';
 import { getViewerAssetId } from '@/shared/pdf/viewerAsset';
@@ -16,7 +16,8 @@ function HtmlView({ ref, html, accessibilityLabel, onMessage }: HtmlViewProps): 
     postMessage: (message) => frame.current?.contentWindow?.postMessage(message, '*'),
   }));
 
-  useEffect(() => {
+  // A passive effect could run after the frame has sent its first message.
+  useLayoutEffect(() => {
     function forwardMessage({ source, data }: MessageEvent<string>): void {
       if (source === frame.current?.contentWindow) onMessage(data);
     }

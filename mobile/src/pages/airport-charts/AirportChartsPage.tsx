@@ -59,7 +59,7 @@ export function AirportChartsPage({
         <EmptyState
           icon="cloud-offline-outline"
           title="Charts unavailable"
-          message={`No charts for ${icao} are on this device, and the list couldn’t be loaded. Check your connection.`}
+          message={`The list needs a connection, and no charts for ${icao} are on this device.`}
           action={{ label: 'Try again', onPress: reloadList }}
         />
       )}

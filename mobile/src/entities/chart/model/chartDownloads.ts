@@ -10,9 +10,14 @@ import { invalidateStoredCharts } from './chartQueries';
 import { storeChart } from './chartRepository';
 import { fetchChartPdf } from './chartRequests';
 
-export type ChartDownload =
-  | { kind: 'active'; fraction: number; controller: AbortController }
-  | { kind: 'failed'; message: string };
+interface ActiveDownload {
+  kind: 'active';
+  fraction: number;
+  isQueued: boolean;
+  controller: AbortController;
+}
+
+export type ChartDownload = ActiveDownload | { kind: 'failed'; message: string };
 
 const MAX_CONCURRENT_DOWNLOAD_COUNT = 3;
 
@@ -31,8 +36,9 @@ function getDownloadKey({ airportIcao, id }: ChartEdition): string {
   return `${airportIcao}/${id}`;
 }
 
-function getDownload(edition: ChartEdition): ChartDownload | undefined {
-  return useDownloadStore.getState()[getDownloadKey(edition)];
+function findActiveDownload(edition: ChartEdition): ActiveDownload | null {
+  const download = useDownloadStore.getState()[getDownloadKey(edition)];
+  return download?.kind === 'active' ? download : null;
 }
 
 function setDownload(edition: ChartEdition, download: ChartDownload | undefined): void {
@@ -53,10 +59,11 @@ function prepareDownload(
     if (!signal.aborted) setDownload(edition, download);
   }
   const onProgress = (fraction: number): void =>
-    reportState({ kind: 'active', fraction, controller });
+    reportState({ kind: 'active', fraction, isQueued: false, controller });
 
-  onProgress(0);
+  reportState({ kind: 'active', fraction: 0, isQueued: true, controller });
   return async () => {
+    onProgress(0);
     try {
       const pdf = await fetchChartPdf(services.backend, { path: edition.url, signal, onProgress });
       await storeChart(services, edition, pdf);
@@ -79,22 +86,25 @@ export interface ChartDownloader {
 export function useChartDownloader(): ChartDownloader {
   const services = useServices();
   const queryClient = useQueryClient();
-  const prepareDownloads = (editions: ChartEdition[]): (() => Promise<void>)[] =>
-    editions
-      .filter((edition) => getDownload(edition)?.kind !== 'active')
-      .map((edition) => prepareDownload(services, queryClient, edition));
 
   return {
-    downloadChart: (edition) => prepareDownloads([edition]).forEach((transfer) => transfer()),
-    queueCharts: (editions) =>
-      prepareDownloads(editions).forEach((transfer) => limitConcurrency(transfer)),
+    downloadChart(edition) {
+      if (findActiveDownload(edition)?.isQueued) cancelChartDownload(edition);
+      if (findActiveDownload(edition)) return;
+      const transferChart = prepareDownload(services, queryClient, edition);
+      void transferChart();
+    },
+    queueCharts(editions) {
+      for (const edition of editions) {
+        if (findActiveDownload(edition)) continue;
+        void limitConcurrency(prepareDownload(services, queryClient, edition));
+      }
+    },
   };
 }
 
 export function cancelChartDownload(edition: ChartEdition): void {
-  const download = getDownload(edition);
-  if (download?.kind !== 'active') return;
-  download.controller.abort();
+  findActiveDownload(edition)?.controller.abort();
   setDownload(edition, undefined);
 }
 

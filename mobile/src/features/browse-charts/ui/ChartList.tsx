@@ -89,7 +89,7 @@ export function ChartList({
           <EmptyState
             icon="search"
             title="No charts found"
-            message="Try a runway such as 22L, or a word such as ILS."
+            message="Try a runway or a type: 22L, ILS, STAR."
             action={{ label: 'Show all', onPress: () => setSearchText('') }}
           />
         )}

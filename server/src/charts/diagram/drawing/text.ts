@@ -19,7 +19,12 @@ const ANCHOR_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 
 function openFont(weightName: string): Font {
   const specifier = `@expo-google-fonts/inter/${weightName}/Inter_${weightName}.ttf`;
-  return createFont(readFileSync(createRequire(import.meta.url).resolve(specifier))) as Font;
+  const font = createFont(readFileSync(createRequire(import.meta.url).resolve(specifier))) as Font;
+  // Inter's contextual substitutions triple the cost of each label. PDFKit's own `features` option
+  // would turn them off too, but it bypasses PDFKit's layout cache.
+  const layOutText = font.layout.bind(font);
+  font.layout = (text) => layOutText(text, { calt: false, ccmp: false });
+  return font;
 }
 
 // PDF's built-in fonts end at Latin-1. Documents share these, as parsing one outlasts drawing.

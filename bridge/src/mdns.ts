@@ -16,6 +16,8 @@ export const announceByMdns: AnnounceBridge = ({ host, port }, onError) => {
       hostname: `${BRIDGE_SERVICE_TYPE}-${computerName}`,
       type: BRIDGE_SERVICE_TYPE,
       port,
+      // ciao takes the echo of its own empty TXT record for a conflict, and probes without end.
+      txt: { txtvers: '1' },
       disabledIpv6: true,
       restrictedAddresses: host === ALL_INTERFACES_HOST ? undefined : [host],
     })

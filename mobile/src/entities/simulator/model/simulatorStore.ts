@@ -42,7 +42,7 @@ const DISCONNECTED_STATE = {
 
 export function createSimulatorStore(client: BridgeClient, clock: Clock): StoreApi<SimulatorState> {
   let closeSocket: (() => void) | undefined;
-  let isSocketOpen = false;
+  let hasSocketOpened = false;
   let sampleTimer: ReturnType<typeof setTimeout> | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -77,7 +77,7 @@ export function createSimulatorStore(client: BridgeClient, clock: Clock): StoreA
 
   function openSocket(): void {
     closeSocket?.();
-    isSocketOpen = false;
+    hasSocketOpened = false;
     const { host, port } = getState();
     const listener = { onOpen: handleOpen, onSamples: handleSamples, onClose: handleClose };
     closeSocket = client.connect({ host, port }, listener);
@@ -91,7 +91,7 @@ export function createSimulatorStore(client: BridgeClient, clock: Clock): StoreA
 
   /** Replaces even an open socket, because one that a change of network broke still looks open. */
   function retryConnection(): void {
-    if (!isSocketOpen) setState({ isBridgeReachable: false });
+    if (!hasSocketOpened) setState({ isBridgeReachable: false });
     cancelRetry();
     scheduleRetry();
     openSocket();
@@ -123,7 +123,7 @@ export function createSimulatorStore(client: BridgeClient, clock: Clock): StoreA
   }
 
   function handleOpen(): void {
-    isSocketOpen = true;
+    hasSocketOpened = true;
     setState({ isBridgeReachable: true });
   }
 
@@ -142,7 +142,7 @@ export function createSimulatorStore(client: BridgeClient, clock: Clock): StoreA
 
   function handleSampleTimeout(): void {
     // A firewall drops the attempt without refusing it.
-    if (getState().state === 'connecting' && !isSocketOpen) markRefused();
+    if (getState().state === 'connecting' && !hasSocketOpened) markRefused();
     else markLost();
   }
 

@@ -97,6 +97,8 @@ test('Pacific flight', async ({ page }) => {
   await startOceanicPlan(page, 'KLAX', 'RJAA', 'B789');
   await compareTracks(page);
   await captureScreen(page, 'tracks-ranked-pacific');
+  await getChip(page, 'North Atlantic').click();
+  await captureScreen(page, 'tracks-ranked-other-ocean');
 });
 
 test('hours without an open track', async ({ page, backend }) => {
@@ -106,4 +108,21 @@ test('hours without an open track', async ({ page, backend }) => {
   await captureScreen(page, 'tracks-editor-off-track');
   await compareTracks(page);
   await captureScreen(page, 'tracks-ranked-upcoming');
+});
+
+test('tracks for an incomplete plan', async ({ page }) => {
+  await getButton(page, 'New plan').click();
+  await getChip(page, 'Oceanic track').click();
+  await page.getByTestId('plan-editor-track').click();
+  await expect(getTrackCard(page, 'A')).toBeVisible();
+  await captureScreen(page, 'tracks-unranked');
+});
+
+test('day without tracks', async ({ page }) => {
+  await page.route('**/tracks', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: [] }),
+  );
+  await openTab(page, 'Tracks');
+  await expect(page.getByText('No tracks published')).toBeVisible();
+  await captureScreen(page, 'tracks-none-published');
 });

@@ -1,4 +1,4 @@
-import type { ParsedTracks } from '@thirty-west/core/oceanic';
+import { MAX_TRACK_TEXT_LENGTH, type ParsedTracks } from '@thirty-west/core/oceanic';
 import type { ReactElement } from 'react';
 
 import { Button, Sheet, Text, TextField } from '@/shared/ui';
@@ -43,6 +43,8 @@ export function PasteTracksSheet({ onAdded, onClose }: PasteTracksSheetProps): R
         multiline
         autoFocus
         autoCapitalize="characters"
+        // One past the limit, so that a longer text is refused instead of being cut to fit.
+        maxLength={MAX_TRACK_TEXT_LENGTH + 1}
         style={FIELD_STYLE}
         value={text}
         onChangeText={changeText}

@@ -77,6 +77,21 @@ export default defineConfig([
     },
   },
   {
+    files: ['core/**', 'mobile/src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      // These work in Node and in the browser, so no test would fail.
+      'no-restricted-properties': [
+        'error',
+        { property: 'matchAll', message: 'Hermes drops its named groups. Loop over exec().' },
+        { property: 'toSorted', message: 'Hermes lacks it. Sort a copy.' },
+        { object: 'Object', property: 'groupBy', message: 'Hermes lacks it.' },
+        { object: 'Map', property: 'groupBy', message: 'Hermes lacks it.' },
+        { object: 'Array', property: 'fromAsync', message: 'Hermes lacks it.' },
+      ],
+    },
+  },
+  {
     files: ['**/*.{js,cjs}'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },

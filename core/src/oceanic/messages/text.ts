@@ -33,12 +33,19 @@ export interface Section {
   body: string;
 }
 
-/** Splits `text` at each match of the global `headingPattern`. */
+/** Replaces `matchAll`, whose matches have no named groups on Hermes. */
+function findAllMatches(text: string, pattern: RegExp): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
+  return matches;
+}
+
+/** Splits `text` at each match of `headingPattern`, which is global and matches no empty string. */
 export function splitSections(
   text: string,
   headingPattern: RegExp,
 ): { preamble: string; sections: Section[] } {
-  const headings = [...text.matchAll(headingPattern)];
+  const headings = findAllMatches(text, headingPattern);
   return {
     preamble: text.slice(0, headings[0]?.index),
     sections: headings.map((heading, index) => ({

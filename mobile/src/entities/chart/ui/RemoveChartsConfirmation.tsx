@@ -21,7 +21,7 @@ export function RemoveChartsConfirmation({
     <Confirmation
       icon="trash-outline"
       title={`Remove ${subject}?`}
-      message="You will need a connection to download again."
+      message="Downloading again needs a connection."
       confirmLabel="Remove"
       isBusy={isPending}
       error={isError ? 'Nothing was removed. Try again.' : null}

@@ -25,7 +25,7 @@ interface ChartStatusProps {
 function ChartStatus({ chart, download }: ChartStatusProps): ReactElement {
   if (download?.kind === 'active') {
     return (
-      <View className="self-stretch py-xs">
+      <View className="py-xs">
         <ProgressBar accessibilityLabel="Downloading" fraction={download.fraction} />
       </View>
     );
@@ -38,7 +38,7 @@ function ChartStatus({ chart, download }: ChartStatusProps): ReactElement {
           ` · Downloaded, ${prettyBytes(chart.sizeBytes, { nonBreakingSpace: true })}`}
       </Text>
       {chart.downloaded && (chart.newerEdition || chart.isWithdrawn) && (
-        <View className="pt-xs">
+        <View className="items-start pt-xs">
           <Badge
             tone="caution"
             label={chart.isWithdrawn ? 'No longer published' : 'Newer edition'}
@@ -71,7 +71,7 @@ export function ChartRow({
           name={chart.downloaded ? 'checkmark-circle' : 'document-outline'}
           color={chart.downloaded ? 'good' : 'quiet'}
         />
-        <View className="flex-1 items-start">
+        <View className="flex-1">
           <Text weight="bold">{chart.title}</Text>
           <ChartStatus chart={chart} download={download} />
         </View>

@@ -19,11 +19,23 @@ const config: ExpoConfig = {
         'Thirty West connects to the bridge on your simulator’s computer to show your flight on the map.',
       NSBonjourServices: ['_thirtywest._tcp'],
       NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+      // Never shown. The App Store requires it because the Mapbox SDK links Core Location.
+      NSLocationWhenInUseUsageDescription:
+        'Thirty West doesn’t use your location. Its map shows only your simulator’s aircraft.',
     },
   },
   android: {
     package: APP_ID,
     permissions: ['ACCESS_WIFI_STATE', 'CHANGE_WIFI_MULTICAST_STATE'],
+    // Declared by Mapbox, expo-file-system and Expo's project template, and never used.
+    blockedPermissions: [
+      'android.permission.ACCESS_COARSE_LOCATION',
+      'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',

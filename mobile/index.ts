@@ -12,7 +12,8 @@ import { systemDocumentFiles } from '@/shared/device/systemDocumentFiles';
 import { systemFileSharing } from '@/shared/device/systemFileSharing';
 import { createMapboxPainter } from '@/shared/map/mapbox/createMapboxPainter';
 import { webViewHtmlHost } from '@/shared/pdf/webViewHtmlHost';
-import { copyAndOpenAssetDatabase, createUserDatabase } from '@/shared/storage';
+import { createUserDatabase } from '@/shared/storage';
+import { copyAndOpenAssetDatabase } from '@/shared/storage/assetDatabase';
 
 const buildSettings: { backendUrl?: string; mapboxToken?: string } =
   Constants.expoConfig?.extra ?? {};

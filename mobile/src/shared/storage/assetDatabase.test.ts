@@ -2,6 +2,7 @@ import { importDatabaseFromAssetAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { copyAndOpenAssetDatabase } from './assetDatabase';
 
+jest.mock('expo-file-system', () => ({ Paths: { cache: { uri: 'file:///app/cache/' } } }));
 jest.mock('expo-sqlite', () => ({
   importDatabaseFromAssetAsync: jest.fn(),
   openDatabaseAsync: jest.fn(),
@@ -14,10 +15,16 @@ beforeEach(() => jest.resetAllMocks());
 describe('copyAndOpenAssetDatabase', () => {
   it('overwrites the copy from an earlier launch', async () => {
     await copyAndOpenAssetDatabase(asset);
-    expect(importDatabaseFromAssetAsync).toHaveBeenCalledWith('airports.db', {
-      assetId: 12,
-      forceOverwrite: true,
-    });
+    expect(importDatabaseFromAssetAsync).toHaveBeenCalledWith(
+      'airports.db',
+      { assetId: 12, forceOverwrite: true },
+      '/app/cache/',
+    );
+  });
+
+  it('opens the copy by its path in the cache directory', async () => {
+    await copyAndOpenAssetDatabase(asset);
+    expect(openDatabaseAsync).toHaveBeenCalledWith('airports.db', {}, '/app/cache/');
   });
 
   it('does not open a file whose copy failed', async () => {

@@ -1,4 +1,4 @@
-export * from './assetDatabase';
+export type { OpenAssetDatabase } from './assetDatabase';
 export * from './connection';
 export * from './storedDocument';
 export * from './useStoredDocument';

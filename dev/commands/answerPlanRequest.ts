@@ -17,6 +17,7 @@ import { DEFAULT_SETTINGS, EXPORT_TARGETS } from '@thirty-west/core/settings';
 import { z } from 'zod';
 
 import { chooseTrackById } from './chooseTrackById.ts';
+import { isoTimeSchema } from './isoTimeSchema.ts';
 import { readTrackFile } from './readTrackFile.ts';
 
 const keywordSchema = z.string().trim().toUpperCase();
@@ -29,8 +30,8 @@ const planRequestSchema = z.strictObject({
   routeType: keywordSchema.pipe(z.enum(ROUTE_TYPES)).optional(),
   cruiseFt: z.int().optional(),
   alternate: z.string().nullish(),
-  now: z.iso.datetime().optional(),
-  departAt: z.iso.datetime().optional(),
+  now: isoTimeSchema.optional(),
+  departAt: isoTimeSchema.optional(),
   trackFile: z.string().optional(),
   track: z.coerce.string().pipe(keywordSchema).optional(),
 });
@@ -60,7 +61,7 @@ function createDraft(request: PlanRequest): PlanDraft {
     routeType: selectRouteType(request),
     aircraftId: request.aircraft,
     manualCruiseFt: request.cruiseFt ?? null,
-    manualDepartAt: request.departAt ?? null,
+    manualDepartAt: request.departAt?.toISOString() ?? null,
     chosenTrack: null,
     route: null,
   };
@@ -96,7 +97,7 @@ export async function answerPlanRequest(
   services: NavServices,
 ): Promise<object> {
   const request = parseRequest(requestJson);
-  const now = request.now ? new Date(request.now) : new Date();
+  const now = request.now ?? new Date();
   const { inputs, route, note } = await proposeRoute(request, services, now);
   const plan = buildFlightPlan({ id: randomUUID() }, inputs, route, now);
   const { profile, fuel } = computeFlight(plan, DEFAULT_SETTINGS);

@@ -4,10 +4,7 @@
  */
 import { parseArgs } from 'node:util';
 
-import { utc } from '@date-fns/utc';
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
-
+import { isoTimeSchema } from './isoTimeSchema.ts';
 import { readTrackFile } from './readTrackFile.ts';
 
 const USAGE = 'Usage: npm run -s tracks -- FILE [--now ISO_TIME]';
@@ -19,8 +16,8 @@ async function printTracks(): Promise<void> {
   });
   const [path] = positionals;
   if (!path || positionals.length > 1) throw new Error(USAGE);
-  const now = values.now === undefined ? new Date() : parseISO(values.now, { in: utc });
-  if (!isValid(now)) throw new Error(`--now must be an ISO 8601 time, got "${values.now}"`);
+  const now = values.now === undefined ? new Date() : isoTimeSchema.safeParse(values.now).data;
+  if (!now) throw new Error(`--now must be an ISO 8601 time, got "${values.now}"`);
 
   const { tracks, problems } = await readTrackFile(path, now);
   for (const { description } of problems) console.error(description);

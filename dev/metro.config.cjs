@@ -10,6 +10,6 @@ config.resolver.assetExts.push('wasm');
 
 module.exports = withNativeWind(config, {
   input: '../mobile/src/app/global.css',
-  configPath: './tailwind.config.cjs',
+  configPath: require.resolve('./tailwind.config.cjs'),
   disableTypeScriptGeneration: true,
 });

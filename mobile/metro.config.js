@@ -7,5 +7,6 @@ buildPdfViewer();
 
 module.exports = withNativeWind(getDefaultConfig(__dirname), {
   input: './src/app/global.css',
+  configPath: require.resolve('./tailwind.config.js'),
   disableTypeScriptGeneration: true,
 });

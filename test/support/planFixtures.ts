@@ -4,7 +4,7 @@ import type { AirportSummary } from '@thirty-west/core/navdata';
 import { buildFlightPlan, type PlanInputs } from '@thirty-west/core/plan';
 import { createAirportPoint, type RoutePoint } from '@thirty-west/core/route';
 
-export const PLANNING_TIME = new Date('2027-01-08T12:00:00Z');
+const PLANNING_TIME = new Date('2027-01-08T12:00:00Z');
 
 export function createAirport(
   icao: string,

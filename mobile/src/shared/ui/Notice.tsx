@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONES } from './tones';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_ICONS = {
   neutral: 'information-circle-outline',
@@ -34,6 +35,7 @@ export function Notice({
   testID,
 }: NoticeProps): ReactElement {
   const { backgroundClass, color } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? (title ?? message) : null);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

@@ -6,8 +6,9 @@ import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
+import { useAutoFocus } from './useAutoFocus';
 
-export interface TextFieldProps extends TextInputProps {
+export interface TextFieldProps extends Omit<TextInputProps, 'ref'> {
   label: string;
   /** For a search field, whose icon and placeholder say what it is. */
   isLabelHidden?: boolean;
@@ -28,12 +29,14 @@ export function TextField({
   icon,
   suffix,
   error,
+  autoFocus = false,
   className,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const autoFocusProps = useAutoFocus(autoFocus);
   return (
     <View className={className}>
       {!isLabelHidden && (
@@ -50,11 +53,10 @@ export function TextField({
         {icon && <Icon name={icon} size={18} />}
         <TextInput
           accessibilityLabel={label}
+          size="value"
+          isFocused={isFocused}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-          className={clsx(
-            'min-h-target flex-1 font-medium text-value',
-            inputProps.multiline && 'py-md',
-          )}
+          className={clsx('min-h-target flex-1 font-medium', inputProps.multiline && 'py-md')}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -63,6 +65,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
+          {...autoFocusProps}
           {...inputProps}
         />
         {suffix ? <Text color="quiet">{suffix}</Text> : null}

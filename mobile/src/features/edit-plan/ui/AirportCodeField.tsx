@@ -45,12 +45,14 @@ export function AirportCodeField({
         </Text>
         <TextInput
           accessibilityLabel={label}
+          size="code"
+          isFocused={isFocused}
           value={value}
           placeholder="ICAO"
           autoCapitalize="characters"
           maxLength={MAX_TEXT_LENGTH}
           selectTextOnFocus={airportName !== undefined}
-          className="z-10 -my-sm min-h-target font-bold text-code"
+          className="z-10 -my-sm min-h-target font-bold"
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           {...inputProps}

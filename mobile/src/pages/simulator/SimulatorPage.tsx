@@ -1,6 +1,6 @@
 import type { NetworkAddress } from '@thirty-west/core/simulator';
 import { useRef, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useSimulator } from '@/entities/simulator';
 import {
@@ -18,6 +18,8 @@ import type { TabPageProps } from '@/shared/navigation';
 import { useServices } from '@/shared/services';
 import { Notice, Screen, Section, TabHeader, useScrollContentProps } from '@/shared/ui';
 
+import { useRevealOnKeyboard } from './useRevealOnKeyboard';
+
 export function SimulatorPage({ navigation }: TabPageProps<'Simulator'>): ReactElement {
   const { openPermissionSettings } = useServices().bridgeDiscovery;
   const status = useSimulator(selectConnectionStatus);
@@ -25,6 +27,7 @@ export function SimulatorPage({ navigation }: TabPageProps<'Simulator'>): ReactE
   const discovery = useBridgeDiscovery();
   const remembered = useRememberedAddress();
   const scrollView = useRef<ScrollView>(null);
+  const addressSectionProps = useRevealOnKeyboard(scrollView);
 
   function connectToBridge(address: NetworkAddress): void {
     actions.connect(address);
@@ -55,19 +58,21 @@ export function SimulatorPage({ navigation }: TabPageProps<'Simulator'>): ReactE
             onOpenSettings={openPermissionSettings}
           />
         </Section>
-        <Section title="Bridge address">
-          <AddressForm
-            rememberedText={remembered.addressText}
-            isPrimary={status.state === 'disconnected'}
-            onSubmit={connectToBridge}
-          />
-          {remembered.hasSaveFailed && (
-            <Notice
-              tone="caution"
-              message="Couldn’t remember this address. Check that the device has free space."
+        <View {...addressSectionProps}>
+          <Section title="Bridge address">
+            <AddressForm
+              rememberedText={remembered.addressText}
+              isPrimary={status.state === 'disconnected'}
+              onSubmit={connectToBridge}
             />
-          )}
-        </Section>
+            {remembered.hasSaveFailed && (
+              <Notice
+                tone="caution"
+                message="Couldn’t remember this address. Check that the device has free space."
+              />
+            )}
+          </Section>
+        </View>
         <Section title="Set up the bridge">
           <SetupGuide />
         </Section>

@@ -12,6 +12,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const ICON_SIZE = 22;
+/** Not `adjustsFontSizeToFit`, which on iOS also shrinks text that fits if it has a line height. */
+const MAX_LABEL_SCALE = 1.2;
 
 export function FloatingTabBar({
   state,
@@ -41,6 +43,8 @@ export function FloatingTabBar({
                   role="tab"
                   accessibilityLabel={route.name}
                   aria-selected={focused}
+                  accessibilityShowsLargeContentViewer
+                  accessibilityLargeContentTitle={route.name}
                   className="flex-1 items-center gap-xxs py-sm"
                   onPress={() => navigation.navigate(route.name, route.params)}
                 >
@@ -54,7 +58,7 @@ export function FloatingTabBar({
                     weight={focused ? 'bold' : 'medium'}
                     color={color}
                     numberOfLines={1}
-                    adjustsFontSizeToFit
+                    maxFontSizeMultiplier={MAX_LABEL_SCALE}
                   >
                     {route.name}
                   </Text>

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
-import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING, ThemeScope } from '@/shared/theme';
@@ -8,7 +8,7 @@ import { SPACING, ThemeScope } from '@/shared/theme';
 interface OverlayProps {
   accessibilityLabel: string;
   alignment: 'bottom' | 'center';
-  /** Called for a tap on the scrim and for Android's back button. */
+  /** Called for a tap on the scrim, Android's back button and VoiceOver's escape gesture. */
   onDismiss: () => void;
 }
 
@@ -19,7 +19,13 @@ export function Overlay({
   onDismiss,
   children,
 }: PropsWithChildren<OverlayProps>): ReactElement {
-  const { top } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+
+  // KeyboardAvoidingView avoids only a keyboard that opens after it has mounted.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
   return (
     <Modal
       transparent
@@ -37,7 +43,14 @@ export function Overlay({
               'flex-1 items-center',
               alignment === 'bottom' ? 'justify-end' : 'justify-center',
             )}
-            style={{ paddingTop: top + SPACING.xxl }}
+            style={{
+              paddingTop: top + SPACING.xxl,
+              paddingRight: right,
+              paddingBottom: alignment === 'center' ? bottom : 0,
+              paddingLeft: left,
+            }}
+            collapsable={false}
+            onAccessibilityEscape={onDismiss}
           >
             <Pressable
               aria-hidden

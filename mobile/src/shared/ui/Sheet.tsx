@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/shared/theme';
@@ -9,12 +9,15 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
+/** In a lower window, a fixed footer and the keyboard leave no room for a field. */
+const MIN_FIXED_FOOTER_WINDOW_HEIGHT = 480;
+
 interface SheetProps {
   title: string;
   onClose: () => void;
   /** Stays in view above the scrolling content, for a search field. It makes the sheet full height. */
   header?: ReactNode;
-  /** Stays in view below the scrolling content, for buttons. */
+  /** Buttons, which stay in view below the scrolling content if the window is high enough. */
   footer?: ReactNode;
   testID?: string;
 }
@@ -29,6 +32,7 @@ export function Sheet({
   children,
 }: PropsWithChildren<SheetProps>): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const isFooterFixed = useWindowDimensions().height >= MIN_FIXED_FOOTER_WINDOW_HEIGHT;
   return (
     <Overlay accessibilityLabel={title} alignment="bottom" onDismiss={onClose}>
       <View
@@ -52,8 +56,9 @@ export function Sheet({
           contentContainerClassName="gap-md px-lg"
         >
           {children}
+          {footer && !isFooterFixed && <View className="gap-sm">{footer}</View>}
         </ScrollView>
-        {footer && <View className="gap-sm px-lg pt-lg">{footer}</View>}
+        {footer && isFooterFixed && <View className="gap-sm px-lg pt-lg">{footer}</View>}
       </View>
     </Overlay>
   );

@@ -133,8 +133,8 @@ export function buildChartScene(
   routePoints.forEach(placePoint);
   listRouteLegs(route, detail).forEach(placeLeg);
   otherPoints.forEach(placePoint);
-  if (detail.hasTrackNames) labels.push(...placeTrackLabels(tracks, layout, projection));
   if (detail.hasLegNames) listTrackLegs(tracks).forEach(placeLeg);
+  else if (detail.hasTrackNames) labels.push(...placeTrackLabels(tracks, layout, projection));
   listAirwayLegs(features, detail).forEach(placeLeg);
 
   const stepDeg = computeGreatCircleStepDeg(zoom);

@@ -1,4 +1,9 @@
-import { formatIcaoCoordinate, normalizeCourse, type Position } from '../../geo/index.ts';
+import {
+  computeDistanceNm,
+  formatIcaoCoordinate,
+  normalizeCourse,
+  type Position,
+} from '../../geo/index.ts';
 import type { TrackPoint } from '../track.ts';
 import { intersectMeridian, MID_OCEAN_MERIDIANS, type OceanCrossing } from './crossing.ts';
 import { listBoundaryGateways, OCEANS, type Meridian } from './oceans.ts';
@@ -10,6 +15,7 @@ const MAX_GATEWAY_GAP_DEG = 12.5;
 const GATEWAY_LAT_TOLERANCE_DEG = 2;
 /** Keeps a flight that only passes an island on the meridians, instead of leaving them early. */
 const ISLAND_LEG_FACTOR = 1.03;
+const NARROWED_RADIUS_NM = 150;
 
 export interface GridGateway {
   point: TrackPoint;
@@ -71,4 +77,18 @@ export function createOceanGrid(dep: Position, dest: Position, crossing: OceanCr
     });
   }
   return grid;
+}
+
+/** The part of `grid` that lies near the points of `path`. */
+export function narrowOceanGrid(
+  { entries, columns, exits }: OceanGrid,
+  path: Position[],
+): OceanGrid {
+  const isNearPath = (point: Position): boolean =>
+    path.some((pathPoint) => computeDistanceNm(pathPoint, point) <= NARROWED_RADIUS_NM);
+  return {
+    entries: entries.filter(({ point }) => isNearPath(point)),
+    columns: columns.map((column) => column.filter(isNearPath)),
+    exits: exits.filter(({ point }) => isNearPath(point)),
+  };
 }

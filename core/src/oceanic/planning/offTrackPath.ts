@@ -13,7 +13,7 @@ import { resolveWind } from '../../wind/index.ts';
 import type { TrackPoint } from '../track.ts';
 import type { ConnectionDirection, ConnectionSearch } from './connectionSearch.ts';
 import type { OceanCrossing } from './crossing.ts';
-import { createOceanGrid, type GridGateway, type OceanGrid } from './oceanGrid.ts';
+import { createOceanGrid, narrowOceanGrid, type GridGateway, type OceanGrid } from './oceanGrid.ts';
 import type { OceanicRequest } from './request.ts';
 
 const WIND_SAMPLE_SPACING_NM = 600;
@@ -129,7 +129,12 @@ export async function findOffTrackPath(
     }));
   }
 
-  const grid = createOceanGrid(request.airports.dep, request.airports.dest, crossing);
+  // A search to every gateway is slow, so a first pass without airways finds the ones that matter.
+  const fullGrid = createOceanGrid(request.airports.dep, request.airports.dest, crossing);
+  const approximatePath = findFastestPath(fullGrid, request);
+  if (!approximatePath) return null;
+
+  const grid = narrowOceanGrid(fullGrid, approximatePath);
   const entries = await addAirwayDetours(grid.entries, 'OUTBOUND');
   const exits = await addAirwayDetours(grid.exits, 'INBOUND');
   return findFastestPath({ ...grid, entries, exits }, request);

@@ -4,8 +4,8 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 const MIGRATIONS = [
   `CREATE TABLE plans (id TEXT PRIMARY KEY NOT NULL, updated_at TEXT NOT NULL, json TEXT NOT NULL);
    CREATE INDEX plans_by_updated_at ON plans (updated_at, id);
-   CREATE TABLE documents (key TEXT PRIMARY KEY NOT NULL, json TEXT NOT NULL);`,
-  `CREATE TABLE charts (
+   CREATE TABLE documents (key TEXT PRIMARY KEY NOT NULL, json TEXT NOT NULL);
+   CREATE TABLE charts (
      airport_icao TEXT NOT NULL, id TEXT NOT NULL, json TEXT NOT NULL,
      PRIMARY KEY (airport_icao, id));`,
 ];

@@ -26,11 +26,23 @@ function listOmissions({ airport, runways, ground, isGroundOutdated }: Airfield)
   return omissions;
 }
 
+/** Names the parts that come from the older source, so that the pilot knows their age. */
+function listCredits(
+  { airport, runways, ground, frequencies }: Airfield,
+  dates: DataDates,
+): string[] {
+  const olderParts = [
+    runways.length > airport.runways.length && 'Runways',
+    ground && 'Ground layout',
+    frequencies !== airport.frequencies && 'Frequencies',
+  ].filter(Boolean);
+  const olderCredit = `${olderParts.join(' · ')}: FlightGear, ${dates.layouts}, © Robin A. Peel, GPL 2 or later`;
+  const credit = `Airport data: OurAirports, ${dates.airports}, ODbL 1.0`;
+  return olderParts.length > 0 ? [credit, olderCredit] : [credit];
+}
+
 export function createFooterSection(airfield: Airfield, dates: DataDates): PageSection {
-  const credits = [
-    `Airport data: OurAirports, ${dates.airports}, ODbL 1.0`,
-    `Ground layout and frequencies: FlightGear, ${dates.layouts}, © Robin A. Peel, GPL 2 or later`,
-  ];
+  const credits = listCredits(airfield, dates);
   const lines = [
     ...listOmissions(airfield).map((text) => ({ text, style: { size: 6, isBold: true } })),
     ...credits.map((text) => ({ text, style: { size: 5.5, color: COLORS.quiet } })),

@@ -27,7 +27,7 @@ function openFont(weightName: string): Font {
   return font;
 }
 
-// PDF's built-in fonts end at Latin-1. Documents share these, as parsing one outlasts drawing.
+// PDF's built-in fonts end at Latin-1. Documents share these, because parsing them is slow.
 const REGULAR_FONT = openFont('400Regular');
 const BOLD_FONT = openFont('700Bold');
 

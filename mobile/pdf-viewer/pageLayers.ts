@@ -21,7 +21,12 @@ export interface PageLayers {
   dispose(): void;
 }
 
-const OVERVIEW_SIZE_PX = 2048;
+/** The overview is sharp up to this multiple of the scale at which the page fits. */
+const OVERVIEW_ZOOM = 1.4;
+
+export function computeFitScale({ width, height }: RotatedPage): number {
+  return Math.min(innerWidth / width, innerHeight / height);
+}
 
 function computeVisibleRegion(page: RotatedPage, transform: ZoomTransform): Region {
   const [left, top] = transform.invert([0, 0]);
@@ -40,7 +45,9 @@ export async function createPageLayers(
   container: HTMLElement,
   page: RotatedPage,
 ): Promise<PageLayers> {
-  const overview = renderRegion(page, page, OVERVIEW_SIZE_PX / Math.max(page.width, page.height));
+  // A web view has no size until it is laid out.
+  const pixelsPerPoint = Math.max(computeFitScale(page) * OVERVIEW_ZOOM * devicePixelRatio, 1);
+  const overview = renderRegion(page, page, pixelsPerPoint);
   await overview.task.promise;
   container.append(overview.canvas);
 
@@ -50,9 +57,10 @@ export async function createPageLayers(
   const listImages = (): RegionImage[] =>
     [overview, shownDetail, pendingDetail].filter((image) => image !== null);
 
-  function showDetail(detail: RegionImage): void {
+  function showDetail(detail: RegionImage | null): void {
     if (shownDetail) disposeImage(shownDetail);
     [shownDetail, pendingDetail] = [detail, null];
+    if (!detail) return;
     positionImage(detail, transform);
     container.append(detail.canvas);
   }
@@ -65,6 +73,7 @@ export async function createPageLayers(
     },
     sharpen() {
       if (pendingDetail) disposeImage(pendingDetail);
+      if (transform.k * devicePixelRatio <= overview.pixelsPerPoint) return showDetail(null);
       const region = computeVisibleRegion(page, transform);
       const detail = renderRegion(page, region, transform.k * devicePixelRatio);
       pendingDetail = detail;

@@ -4,7 +4,7 @@ import { pointer, select } from 'd3-selection';
 import { zoom, zoomIdentity, zoomTransform } from 'd3-zoom';
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-import { createPageLayers, type PageLayers } from './pageLayers';
+import { computeFitScale, createPageLayers, type PageLayers } from './pageLayers';
 import { rotatePage } from './renderRegion';
 
 export interface ZoomablePage {
@@ -39,7 +39,7 @@ export function createZoomablePage(container: HTMLElement): ZoomablePage {
   function fitPage(): void {
     if (!layers || innerWidth * innerHeight === 0) return;
     const { width, height } = layers.page;
-    const scale = Math.min(innerWidth / width, innerHeight / height);
+    const scale = computeFitScale(layers.page);
     const [left, top] = [(innerWidth - width * scale) / 2, (innerHeight - height * scale) / 2];
     behavior
       .scaleExtent([scale, scale * MAX_ZOOM])

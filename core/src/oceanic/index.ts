@@ -1,8 +1,8 @@
 export * from './fixTokens.ts';
 export * from './labels.ts';
+export * from './mergeTracks.ts';
 export type { ParsedTracks, TrackProblem } from './messages/message.ts';
 export * from './messages/parseTracks.ts';
-export * from './pastedTracks.ts';
 export * from './planning/clearance.ts';
 export { findOceanCrossing, type OceanCrossing } from './planning/crossing.ts';
 export * from './planning/oceanSpan.ts';

@@ -51,6 +51,10 @@ export type TrackDirection = PublishedTrack['direction'];
 export type TrackIdentity = Pick<PublishedTrack, 'system' | 'id'>;
 export type ValidityWindow = Pick<PublishedTrack, 'validFrom' | 'validTo'>;
 
+export function createPastedTrack(track: PublishedTrack, now: Date): OceanicTrack {
+  return { ...track, source: 'PASTED', fetchedAt: now.toISOString() };
+}
+
 /** Unique among published tracks: two days' issues of one identifier can coexist. */
 export function getTrackKey({ system, id, validFrom }: PublishedTrack): string {
   return `${system}-${id}-${validFrom}`;

@@ -1,4 +1,7 @@
 import {
+  compareTracks,
+  getTrackStatus,
+  mergeTracks,
   publishedTrackSchema,
   type PublishedTrack,
   type TrackSystem,
@@ -51,8 +54,14 @@ export function createTrackStore(
     async refresh() {
       const now = clock.now();
       const { tracks, problems } = await feed.fetchTracks(now);
-      if (problems.length > 0) logger.warn({ system, problems }, 'Some tracks were not parsed');
-      setTracks(tracks, now);
+      if (problems.length === 0) return setTracks(tracks, now);
+
+      // A track that is absent from a partly unreadable response has not been withdrawn.
+      logger.warn({ system, problems }, 'Some tracks were not parsed');
+      const unexpiredTracks = (trackSet?.tracks ?? []).filter(
+        (track) => getTrackStatus(track, now) !== 'EXPIRED',
+      );
+      setTracks(mergeTracks(unexpiredTracks, tracks).sort(compareTracks), now);
     },
 
     async persist() {

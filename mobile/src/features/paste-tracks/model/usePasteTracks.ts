@@ -1,7 +1,7 @@
 import {
   createPastedTrack,
   MAX_TRACK_COUNT,
-  mergePastedTracks,
+  mergeTracks,
   parseTrackText,
   type ParsedTracks,
 } from '@thirty-west/core/oceanic';
@@ -49,13 +49,13 @@ export function usePasteTracks(): TrackPasting {
     if (parsed.tracks.length === 0) return reportError(summarizeProblems(parsed.problems));
 
     const newTracks = parsed.tracks.map((track) => createPastedTrack(track, now));
-    if (mergePastedTracks(storedTracks, newTracks).length > MAX_TRACK_COUNT) {
+    if (mergeTracks(storedTracks, newTracks).length > MAX_TRACK_COUNT) {
       return reportError(
         `You can keep ${MAX_TRACK_COUNT} pasted tracks. Remove the earlier ones first.`,
       );
     }
     try {
-      await updateTracks((currentTracks) => mergePastedTracks(currentTracks, newTracks));
+      await updateTracks((currentTracks) => mergeTracks(currentTracks, newTracks));
     } catch {
       return reportError(
         'Couldn’t save the tracks. Check that the device has free space, then try again.',

@@ -1,6 +1,6 @@
 import { getAircraft } from '@thirty-west/core/aircraft';
 import { computeNavLog } from '@thirty-west/core/flight';
-import { computeDistanceNm } from '@thirty-west/core/geo';
+import { computeDistanceNm, computeLegDistancesNm } from '@thirty-west/core/geo';
 import { OCEANIC_GATEWAYS } from '@thirty-west/core/navdata';
 import { findFastestTrack, findOceanSpan } from '@thirty-west/core/oceanic';
 import { rankTracksForPlan } from '@thirty-west/core/plan';
@@ -170,6 +170,20 @@ describe('the route off the tracks', () => {
       expect(lat).toBeLessThanOrEqual(maxLat);
     },
   );
+
+  it.each(['PHNL PGUM', 'PAOM UHMA'])(
+    '%s makes no detour to reach a gateway',
+    async (airportPair) => {
+      const { waypoints, flight } = (await rank([], { airportPair })).offTrackOption;
+      const greatCircleNm = computeDistanceNm(waypoints[0], waypoints.at(-1));
+      expect(flight.profile.distanceNm / greatCircleNm).toBeLessThan(1.08);
+    },
+  );
+
+  it('has no leg over 700 nm where the meridians are far apart', async () => {
+    const { waypoints } = (await rank([], { airportPair: 'PHNL RJAA' })).offTrackOption;
+    expect(Math.max(...computeLegDistancesNm(waypoints))).toBeLessThanOrEqual(700);
+  });
 
   it.each(['KJFK LPLA', 'EGLL LFPG', 'KLAX YSSY'])(
     '%s gets a route without gateways',

@@ -8,7 +8,7 @@ import {
 import { divideGreatCircle } from './legGeometry.ts';
 import { createCoordinatePoint, type RoutePoint } from './routePoint.ts';
 
-const MAX_DIRECT_LEG_NM = 700;
+export const MAX_DIRECT_LEG_NM = 700;
 /** Leaves room for both ends of a leg to move by up to 43 nm when rounded to whole degrees. */
 const MAX_UNROUNDED_LEG_NM = 600;
 const MIN_COORDINATE_SPACING_NM = 180;

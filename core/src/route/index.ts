@@ -1,6 +1,6 @@
 export * from './createRouteFinder.ts';
 export * from './cruiseLevels.ts';
-export { splitLongDirectLegs } from './directLegs.ts';
+export { MAX_DIRECT_LEG_NM, splitLongDirectLegs } from './directLegs.ts';
 export * from './graph/encodeRouteGraph.ts';
 export { decodeRouteGraph, EDGE_DIRECTIONS } from './kernel/graphFormat.ts';
 export { startSearch } from './kernel/search.ts';

@@ -9,6 +9,7 @@ import {
   type Position,
 } from '../../geo/index.ts';
 import { computeGroundSpeedKt } from '../../profile/index.ts';
+import { MAX_DIRECT_LEG_NM } from '../../route/index.ts';
 import { resolveWind } from '../../wind/index.ts';
 import type { TrackPoint } from '../track.ts';
 import type { ConnectionDirection, ConnectionSearch } from './connectionSearch.ts';
@@ -19,6 +20,8 @@ import type { OceanicRequest } from './request.ts';
 const WIND_SAMPLE_SPACING_NM = 600;
 /** The largest change of latitude over 10° of longitude, as on the steepest published tracks. */
 const MAX_LAT_STEP_DEG = 7;
+/** Relative to the great circle. A slower path means that the gateways serve other flights. */
+const MAX_TIME_RATIO = 1.08;
 
 /** The fastest known way from the departure airport to `point`. */
 interface Arrival {
@@ -54,11 +57,18 @@ function selectFastest(arrivals: Arrival[]): Arrival[] {
   return arrivals.sort((left, right) => left.elapsedHours - right.elapsedHours).slice(0, 1);
 }
 
+function isAllowedLeg(from: Position, to: Position): boolean {
+  return (
+    Math.abs(to.lat - from.lat) <= MAX_LAT_STEP_DEG &&
+    computeDistanceNm(from, to) <= MAX_DIRECT_LEG_NM
+  );
+}
+
 /** The fastest arrival at `point` from any of `origins`; empty when none is within reach. */
 function extendFastest(origins: Arrival[], point: TrackPoint, timeLeg: LegTimer): Arrival[] {
   return selectFastest(
     origins
-      .filter((origin) => Math.abs(origin.point.lat - point.lat) <= MAX_LAT_STEP_DEG)
+      .filter((origin) => isAllowedLeg(origin.point, point))
       .map((origin) => ({
         point,
         elapsedHours: origin.elapsedHours + timeLeg(origin.point, point, origin.elapsedHours),
@@ -99,7 +109,8 @@ function findFastestPath(
     }),
   );
   const [fastest] = selectFastest(completePaths);
-  return fastest ? listPathPoints(fastest) : null;
+  const maxHours = timeLeg(dep, dest, 0) * MAX_TIME_RATIO;
+  return fastest && fastest.elapsedHours <= maxHours ? listPathPoints(fastest) : null;
 }
 
 /** How much longer `route` is than the great circle between its ends. */

@@ -181,11 +181,11 @@ test('the viewer', async ({ page }) => {
   await openChart(page, 'SAMPLE ONE');
   const viewer = await getDrawnChart(page).boundingBox();
   const center = { x: viewer.x + viewer.width / 2, y: viewer.y + viewer.height / 2 };
-  const measurePaperHeight = async () => (await measureColor(page, COLORS.paper)).height;
+  const measurePageHeight = async () => (await measureColor(page, COLORS.background)).height;
   /** The plate is 387 by 594 points. */
   const fittedHeight = (viewer.width * 387) / 594;
   const expectPaperHeight = (height: number) =>
-    expect.poll(measurePaperHeight).toBeCloseTo(height, -1.2);
+    expect.poll(measurePageHeight).toBeCloseTo(height, -1.2);
 
   await test.step('turns pages', async () => {
     expect((await measureColor(page, SECOND_PAGE_COLOR)).pixelCount).toBe(0);

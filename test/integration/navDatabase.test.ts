@@ -1,12 +1,7 @@
 import { statSync } from 'node:fs';
 
-import { computeDistanceNm, interpolatePosition } from '@thirty-west/core/geo';
-import {
-  airportSummarySchema,
-  createBoxAround,
-  NAVPOINT_KINDS,
-  OCEANIC_GATEWAYS,
-} from '@thirty-west/core/navdata';
+import { computeDistanceNm, createBoxAround, interpolatePosition } from '@thirty-west/core/geo';
+import { airportSummarySchema, NAVPOINT_KINDS, OCEANIC_GATEWAYS } from '@thirty-west/core/navdata';
 import { describe, expect, test } from 'vitest';
 
 import { openNavDatabase } from '../../dev/node/openNavDatabase.ts';

@@ -27,7 +27,7 @@ const BOTH_TRACKS = [NORTHERN_TRACK, SOUTHERN_TRACK];
 /** A departure from New York at this time reaches 30°W before the tracks open. */
 const AFTERNOON = new Date('2026-12-31T18:00:00Z');
 
-async function generate(tracks, { airportPair, inputs, chosenTrack, now } = {}) {
+async function generateProposal(tracks, { airportPair, inputs, chosenTrack, now } = {}) {
   const [resolvedTrack = null] = await createPlanningContext(
     chosenTrack ? [chosenTrack] : [],
   ).loadTracks();
@@ -41,7 +41,7 @@ async function generate(tracks, { airportPair, inputs, chosenTrack, now } = {}) 
 const buildPlan = ({ inputs, route }) =>
   buildFlightPlan({ id: 'plan' }, inputs, route, PLANNING_TIME);
 
-const proposal = await generate(BOTH_TRACKS);
+const proposal = await generateProposal(BOTH_TRACKS);
 const plan = buildPlan(proposal);
 const findIndex = (ident) => proposal.route.points.findIndex((point) => point.ident === ident);
 
@@ -51,7 +51,7 @@ describe('generating an oceanic route', () => {
   });
 
   it('moves the cruise level to the track and says so', async () => {
-    expect(await generate([SOUTHERN_TRACK])).toMatchObject({
+    expect(await generateProposal([SOUTHERN_TRACK])).toMatchObject({
       inputs: { cruiseFt: 34_000 },
       note: 'Cruise moved from FL350 to FL340, the nearest level that NAT Z and this aircraft allow.',
     });
@@ -64,14 +64,14 @@ describe('generating an oceanic route', () => {
     ['Every track takes at least', [NORTHERN_TRACK], { airportPair: 'KMIA LEMD' }],
     ['No track system covers this flight', BOTH_TRACKS, { airportPair: 'EGLL LFPG' }],
   ])('routes off the tracks with the note "%s"', async (note, tracks, options) => {
-    expect(await generate(tracks, options)).toMatchObject({
+    expect(await generateProposal(tracks, options)).toMatchObject({
       route: { track: null },
       note: expect.stringContaining(note),
     });
   });
 
   it('offers the fastest track at a later departure when none is open yet', async () => {
-    const { alternative } = await generate(BOTH_TRACKS, { now: AFTERNOON });
+    const { alternative } = await generateProposal(BOTH_TRACKS, { now: AFTERNOON });
     const laterPlan = buildPlan(alternative);
     expect(laterPlan.trackId).toBe('V');
     expect(checkTrack({ ...laterPlan, departAt: new Date(laterPlan.departAt) }, AFTERNOON)).toEqual(
@@ -82,22 +82,30 @@ describe('generating an oceanic route', () => {
 
 describe('generating with a track that the pilot chose', () => {
   it('keeps it although another is faster', async () => {
-    expect((await generate(BOTH_TRACKS, { chosenTrack: SOUTHERN_TRACK })).route.track.id).toBe('Z');
+    expect(
+      (await generateProposal(BOTH_TRACKS, { chosenTrack: SOUTHERN_TRACK })).route.track.id,
+    ).toBe('Z');
   });
 
   it('uses the copy in the plan when no tracks are loaded', async () => {
-    expect((await generate([], { chosenTrack: NORTHERN_TRACK })).route.track.id).toBe('V');
+    expect((await generateProposal([], { chosenTrack: NORTHERN_TRACK })).route.track.id).toBe('V');
   });
 
   it('moves an unset departure time into its window', async () => {
-    const { note } = await generate(BOTH_TRACKS, { chosenTrack: NORTHERN_TRACK, now: AFTERNOON });
+    const { note } = await generateProposal(BOTH_TRACKS, {
+      chosenTrack: NORTHERN_TRACK,
+      now: AFTERNOON,
+    });
     expect(note).toMatch(/^Departure set to 21:\d\dZ, so that you cross while NAT V is open\.$/);
   });
 
   it('never moves a departure time that the pilot set', async () => {
     const inputs = { manualDepartAt: AFTERNOON.toISOString() };
     const options = { chosenTrack: NORTHERN_TRACK, now: AFTERNOON, inputs };
-    expect(await generate(BOTH_TRACKS, options)).toMatchObject({ inputs, route: { track: null } });
+    expect(await generateProposal(BOTH_TRACKS, options)).toMatchObject({
+      inputs,
+      route: { track: null },
+    });
   });
 
   it('replaces it once it has expired and says so', async () => {
@@ -106,7 +114,7 @@ describe('generating with a track that the pilot chose', () => {
       validFrom: '2026-12-31T01:00:00Z',
       validTo: '2026-12-31T08:00:00Z',
     };
-    expect((await generate(BOTH_TRACKS, { chosenTrack })).note).toBe(
+    expect((await generateProposal(BOTH_TRACKS, { chosenTrack })).note).toBe(
       'NAT Z expired at 08:00Z. This route follows the fastest track, NAT V.',
     );
   });
@@ -178,7 +186,7 @@ describe('route text', () => {
       validFrom: PLANNING_TIME.toISOString(),
     });
     expect(
-      formatRouteText(buildPlan(await generate([track], { airportPair: 'RJTT KSFO' }))),
+      formatRouteText(buildPlan(await generateProposal([track], { airportPair: 'RJTT KSFO' }))),
     ).toContain(
       'KALNA/M084F350 DCT 42N160E 44N170E 45N180E 45N170W 45N160W 44N150W 43N140W 41N130W DCT TRYSH/N0484F350',
     );
@@ -187,7 +195,7 @@ describe('route text', () => {
   it('gives a turboprop no Mach number', async () => {
     const inputs = { aircraft: getAircraft('PC12'), cruiseFt: 28_000 };
     const turbopropPlan = buildPlan(
-      await generate([{ ...NORTHERN_TRACK, levels: [280] }], { inputs }),
+      await generateProposal([{ ...NORTHERN_TRACK, levels: [280] }], { inputs }),
     );
     expect(formatRouteText(turbopropPlan)).toContain(' ELSIR NATV GISTI ');
   });

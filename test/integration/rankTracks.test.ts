@@ -22,7 +22,7 @@ const PACIFIC_TRACK = createTrack(
   { id: '2', system: 'PACOTS', levels: [] },
 );
 
-async function rank(tracks, { airportPair, inputs, control, ...context } = {}) {
+async function createRanking(tracks, { airportPair, inputs, control, ...context } = {}) {
   return rankTracksForPlan(
     await createOceanicInputs(airportPair, inputs),
     createPlanningContext(tracks, context),
@@ -42,11 +42,11 @@ function listOceanPoints({ waypoints }) {
 
 describe('ranking', () => {
   it('puts the shorter track first in still air', async () => {
-    expect(listIds(await rank(BOTH_TRACKS))).toEqual(['V', 'Z']);
+    expect(listIds(await createRanking(BOTH_TRACKS))).toEqual(['V', 'Z']);
   });
 
   it('puts a longer track first when it follows the jet stream', async () => {
-    const [first, second] = (await rank(BOTH_TRACKS, { forecast: createJetStream(47) }))
+    const [first, second] = (await createRanking(BOTH_TRACKS, { forecast: createJetStream(47) }))
       .trackOptions;
     expect(first.track.id).toBe('Z');
     expect(first.flight.profile.distanceNm).toBeGreaterThan(second.flight.profile.distanceNm + 50);
@@ -56,32 +56,37 @@ describe('ranking', () => {
     const jetStream = createJetStream(52);
     const sampleWind = (position) =>
       position.lat < 49 && Math.abs(position.lon + 30) < 5 ? null : jetStream.sampleWind(position);
-    const { trackOptions } = await rank(BOTH_TRACKS, { forecast: { ...jetStream, sampleWind } });
+    const { trackOptions } = await createRanking(BOTH_TRACKS, {
+      forecast: { ...jetStream, sampleWind },
+    });
     expect(trackOptions.map(({ flight }) => flight.meanTailwindKt)).toEqual([null, null]);
   });
 
   it('never calls a track fastest whose window the crossing misses', async () => {
     const lateTrack = { ...NORTHERN_TRACK, validFrom: '2027-01-01T06:00:00.000Z' };
-    const ranking = await rank([lateTrack, SOUTHERN_TRACK]);
+    const ranking = await createRanking([lateTrack, SOUTHERN_TRACK]);
     expect(findFastestTrack(ranking, PLANNING_TIME).track.id).toBe('Z');
   });
 
   it('rejects when it is cancelled', async () => {
-    const ranking = rank(BOTH_TRACKS, { control: { signal: AbortSignal.abort() } });
+    const ranking = createRanking(BOTH_TRACKS, { control: { signal: AbortSignal.abort() } });
     await expect(ranking).rejects.toMatchObject({ name: 'AbortError' });
   });
 });
 
 describe('a track option', () => {
   it('runs from airport to airport through every fix in order', async () => {
-    const [{ waypoints }] = (await rank([NORTHERN_TRACK])).trackOptions;
+    const [{ waypoints }] = (await createRanking([NORTHERN_TRACK])).trackOptions;
     expect(waypoints.map(({ ident }) => ident).join(' ')).toMatch(
       /^KJFK .+ ELSIR 50N050W 52N040W 53N030W 53N020W MALOT GISTI .+ EGLL$/,
     );
   });
 
   it('uses only airways that are open at its own level', async () => {
-    const { trackOptions } = await rank([NORTHERN_TRACK, { ...SOUTHERN_TRACK, levels: [120] }]);
+    const { trackOptions } = await createRanking([
+      NORTHERN_TRACK,
+      { ...SOUTHERN_TRACK, levels: [120] },
+    ]);
     const closedLegs = trackOptions.flatMap(({ waypoints, cruiseFt }) =>
       waypoints.filter(
         ({ band }) => band && (cruiseFt < band.minAltFt || cruiseFt > band.maxAltFt),
@@ -92,12 +97,14 @@ describe('a track option', () => {
   });
 
   it('is timed at 30°W in the North Atlantic', async () => {
-    const [option] = (await rank([NORTHERN_TRACK], { forecast: createJetStream(50) })).trackOptions;
+    const [option] = (await createRanking([NORTHERN_TRACK], { forecast: createJetStream(50) }))
+      .trackOptions;
     expect(getCrossingMin(option)).toBeCloseTo(getElapsedMin(option, '53N030W'), 2);
   });
 
   it('is timed at its entry in the Pacific', async () => {
-    const [option] = (await rank([PACIFIC_TRACK], { airportPair: 'RJTT KSFO' })).trackOptions;
+    const [option] = (await createRanking([PACIFIC_TRACK], { airportPair: 'RJTT KSFO' }))
+      .trackOptions;
     expect(getCrossingMin(option)).toBeCloseTo(getElapsedMin(option, 'KALNA'), 2);
   });
 });
@@ -119,7 +126,7 @@ describe('an unsuitable track', () => {
     ['UNPLACED_FIX', createTrack('QQQQQ 50/50 52/40 53/30 53/20 MALOT'), {}],
     ['LARGE_DETOUR', SOUTHERN_TRACK, { airportPair: 'KJFK BIKF' }],
   ])('is reported as %s', async (reason, track, options) => {
-    expect(await rank([track], options)).toMatchObject({
+    expect(await createRanking([track], options)).toMatchObject({
       trackOptions: [],
       unsuitableTracks: [{ reason }],
     });
@@ -140,7 +147,7 @@ describe('the route off the tracks', () => {
   it.each(AIRPORT_PAIRS)(
     '%s follows the 10° meridians between two gateways',
     async (airportPair) => {
-      const points = listOceanPoints((await rank([], { airportPair })).offTrackOption);
+      const points = listOceanPoints((await createRanking([], { airportPair })).offTrackOption);
       expect(gatewayIdents).toEqual(expect.arrayContaining([points[0].ident, points.at(-1).ident]));
       expect(
         points
@@ -152,7 +159,7 @@ describe('the route off the tracks', () => {
   );
 
   it.each(AIRPORT_PAIRS)('%s stays near the great circle in still air', async (airportPair) => {
-    const { waypoints, flight } = (await rank([], { airportPair })).offTrackOption;
+    const { waypoints, flight } = (await createRanking([], { airportPair })).offTrackOption;
     expect(flight.profile.distanceNm).toBeLessThan(
       computeDistanceNm(waypoints[0], waypoints.at(-1)) * 1.02,
     );
@@ -164,7 +171,10 @@ describe('the route off the tracks', () => {
   ])(
     '%s in a jet stream along 47N crosses 30°W between %dN and %dN',
     async (airportPair, minLat, maxLat) => {
-      const { offTrackOption } = await rank([], { airportPair, forecast: createJetStream(47) });
+      const { offTrackOption } = await createRanking([], {
+        airportPair,
+        forecast: createJetStream(47),
+      });
       const { lat } = offTrackOption.waypoints.find(({ lon }) => lon === -30);
       expect(lat).toBeGreaterThanOrEqual(minLat);
       expect(lat).toBeLessThanOrEqual(maxLat);
@@ -174,21 +184,21 @@ describe('the route off the tracks', () => {
   it.each(['PHNL PGUM', 'PAOM UHMA'])(
     '%s makes no detour to reach a gateway',
     async (airportPair) => {
-      const { waypoints, flight } = (await rank([], { airportPair })).offTrackOption;
+      const { waypoints, flight } = (await createRanking([], { airportPair })).offTrackOption;
       const greatCircleNm = computeDistanceNm(waypoints[0], waypoints.at(-1));
       expect(flight.profile.distanceNm / greatCircleNm).toBeLessThan(1.08);
     },
   );
 
   it('has no leg over 700 nm where the meridians are far apart', async () => {
-    const { waypoints } = (await rank([], { airportPair: 'PHNL RJAA' })).offTrackOption;
+    const { waypoints } = (await createRanking([], { airportPair: 'PHNL RJAA' })).offTrackOption;
     expect(Math.max(...computeLegDistancesNm(waypoints))).toBeLessThanOrEqual(700);
   });
 
   it.each(['KJFK LPLA', 'EGLL LFPG', 'KLAX YSSY'])(
     '%s gets a route without gateways',
     async (airportPair) => {
-      const { waypoints } = (await rank([], { airportPair })).offTrackOption;
+      const { waypoints } = (await createRanking([], { airportPair })).offTrackOption;
       expect(`${waypoints[0].ident} ${waypoints.at(-1).ident}`).toBe(airportPair);
     },
   );

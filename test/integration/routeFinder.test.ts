@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { AIRCRAFT_TYPES, getAircraft } from '@thirty-west/core/aircraft';
-import { listLegs } from '@thirty-west/core/geo';
-import { OCEANIC_GATEWAYS, sortByDistance } from '@thirty-west/core/navdata';
+import { listLegs, sortByDistance } from '@thirty-west/core/geo';
+import { OCEANIC_GATEWAYS } from '@thirty-west/core/navdata';
 import {
   createDirectPoint,
   createRouteFinder,

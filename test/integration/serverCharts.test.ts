@@ -53,9 +53,12 @@ describe('GET /charts/{icao}', () => {
 
   it('marks only the lists of US airports as incomplete while there is no FAA index', async () => {
     const server = await startServer({ charts: 'refuse' });
-    const getMark = async (icao) =>
+    const getIncompleteHeader = async (icao) =>
       (await server.get(`/charts/${icao}`)).headers.get(CHARTS_INCOMPLETE_HEADER);
-    expect([await getMark('KCOS'), await getMark('EGLL')]).toEqual(['true', null]);
+    expect([await getIncompleteHeader('KCOS'), await getIncompleteHeader('EGLL')]).toEqual([
+      'true',
+      null,
+    ]);
   });
 });
 

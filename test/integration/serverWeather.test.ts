@@ -5,6 +5,7 @@ import {
   WEATHER_LAYERS,
 } from '@thirty-west/core/weather';
 import { createWindRequest, decodeWindForecast, WINDS_PATH } from '@thirty-west/core/wind';
+import { millisecondsInHour } from 'date-fns/constants';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
 
@@ -12,7 +13,6 @@ import { startBackend } from '../../dev/backend/startBackend.ts';
 import { setUpServerSuite, WITHOUT_GFS } from '../support/serverSuite.ts';
 
 const NOW = new Date('2027-01-08T21:10:00Z');
-const HOUR_MS = 3_600_000;
 const JET_POSITION = { lat: 50, lon: -38 };
 const TILE_PATH = '/weather/tiles/wind/3/3/2';
 const ATLANTIC_REQUEST = createWindRequest({
@@ -48,8 +48,12 @@ describe('GET /weather/winds', () => {
 
   it('cuts a request that runs past the forecast, which reaches 36 hours ahead', async () => {
     const forecast = decodeWindForecast(await fetchBody(createWindsPath({ stepHours: 24 })));
-    expect(forecast.sampleWind(JET_POSITION, 35_000, NOW.getTime() + 36 * HOUR_MS)).not.toBeNull();
-    expect(forecast.sampleWind(JET_POSITION, 35_000, NOW.getTime() + 40 * HOUR_MS)).toBeNull();
+    expect(
+      forecast.sampleWind(JET_POSITION, 35_000, NOW.getTime() + 36 * millisecondsInHour),
+    ).not.toBeNull();
+    expect(
+      forecast.sampleWind(JET_POSITION, 35_000, NOW.getTime() + 40 * millisecondsInHour),
+    ).toBeNull();
   });
 
   it('responds with 404 for hours beyond the forecast', async () => {

@@ -1,7 +1,14 @@
-import { normalizeCourse, normalizeLongitude, RADIANS_PER_DEGREE } from './angles.ts';
+import {
+  computeAngleBetweenDeg,
+  normalizeCourse,
+  normalizeLongitude,
+  RADIANS_PER_DEGREE,
+} from './angles.ts';
 import type { Position } from './position.ts';
 
 export const EARTH_RADIUS_NM = 3440.065;
+/** Along a great circle, to within 0.1%. */
+export const NM_PER_DEGREE = 60;
 
 export function computeDistanceNm(from: Position, to: Position): number {
   const sinHalfLat = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
@@ -60,4 +67,29 @@ export function offsetPosition(
 export function interpolatePosition(from: Position, to: Position, fraction: number): Position {
   const distanceNm = computeDistanceNm(from, to) * fraction;
   return offsetPosition(from, computeTrueCourseDeg(from, to), distanceNm);
+}
+
+/** The positions that divide the great circle into `partCount` equal parts, without its ends. */
+export function divideGreatCircle(from: Position, to: Position, partCount: number): Position[] {
+  return Array.from({ length: partCount - 1 }, (_, index) =>
+    interpolatePosition(from, to, (index + 1) / partCount),
+  );
+}
+
+/** The point at which the great circle from `from` to `to` meets the meridian `lon`, if it does. */
+export function intersectMeridian(from: Position, to: Position, lon: number): Position | null {
+  const spanRad = normalizeLongitude(to.lon - from.lon) * RADIANS_PER_DEGREE;
+  const offsetRad = normalizeLongitude(lon - from.lon) * RADIANS_PER_DEGREE;
+  const fraction = offsetRad / spanRad;
+  if (spanRad === 0 || fraction < 0 || fraction > 1) return null;
+
+  const fromTerm = Math.tan(from.lat * RADIANS_PER_DEGREE) * Math.sin(spanRad - offsetRad);
+  const toTerm = Math.tan(to.lat * RADIANS_PER_DEGREE) * Math.sin(offsetRad);
+  return { lat: Math.atan((fromTerm + toTerm) / Math.sin(spanRad)) / RADIANS_PER_DEGREE, lon };
+}
+
+/** The change of course at `point` on the way from `previous` to `next`, 0 to 180. */
+export function computeTurnDeg(previous: Position, point: Position, next: Position): number {
+  const inboundCourseDeg = computeTrueCourseDeg(point, previous) + 180;
+  return computeAngleBetweenDeg(inboundCourseDeg, computeTrueCourseDeg(point, next));
 }

@@ -13,14 +13,14 @@ const ARINC_HEMISPHERES: Record<string, Groups> = {
 interface Spelling {
   pattern: RegExp;
   /** Supplies the parts that the spelling only implies. */
-  imply?: (groups: Groups) => Groups | undefined;
+  getImpliedGroups?: (groups: Groups) => Groups | undefined;
 }
 
 const TOKEN_SPELLINGS: Spelling[] = [
   // NAT message: 54/20, 5430/20
   {
     pattern: /^(?<lat>\d\d)(?<latMin>\d\d)?\/(?<lon>\d\d)(?<lonMin>\d\d)?$/,
-    imply: () => ({ ew: 'W' }),
+    getImpliedGroups: () => ({ ew: 'W' }),
   },
   // ICAO: 54N020W, 5430N020W, 5430N02000W, 543015N0200030W
   {
@@ -35,15 +35,21 @@ const TOKEN_SPELLINGS: Spelling[] = [
   // ARINC 424 below 100° of longitude: 5420N
   {
     pattern: /^(?<lat>\d\d)(?<lon>\d\d)(?<quadrant>[NESW])$/,
-    imply: ({ quadrant = '' }) => ARINC_HEMISPHERES[quadrant],
+    getImpliedGroups: ({ quadrant = '' }) => ARINC_HEMISPHERES[quadrant],
   },
   // ARINC 424 from 100° of longitude: 41N60
   {
     pattern: /^(?<lat>\d\d)(?<quadrant>[NESW])(?<lon>\d\d)$/,
-    imply: ({ quadrant = '', lon }) => ({ ...ARINC_HEMISPHERES[quadrant], lon: `1${lon}` }),
+    getImpliedGroups: ({ quadrant = '', lon }) => ({
+      ...ARINC_HEMISPHERES[quadrant],
+      lon: `1${lon}`,
+    }),
   },
   // North Atlantic half degree: H5420, and the older N5420
-  { pattern: /^[HN](?<lat>\d\d)(?<lon>\d\d)$/, imply: () => ({ latMin: '30', ew: 'W' }) },
+  {
+    pattern: /^[HN](?<lat>\d\d)(?<lon>\d\d)$/,
+    getImpliedGroups: () => ({ latMin: '30', ew: 'W' }),
+  },
 ];
 
 function createAnglePattern(axis: 'lat' | 'lon'): string {
@@ -73,10 +79,10 @@ function readAngle(groups: Groups, axis: 'lat' | 'lon', hemisphere = '+'): numbe
 }
 
 function matchSpelling(text: string, spellings: Spelling[]): Position | null {
-  for (const { pattern, imply } of spellings) {
+  for (const { pattern, getImpliedGroups } of spellings) {
     const matched = pattern.exec(text)?.groups;
     if (!matched) continue;
-    const groups = { ...matched, ...imply?.(matched) };
+    const groups = { ...matched, ...getImpliedGroups?.(matched) };
     const lat = readAngle(groups, 'lat', groups.ns);
     const lon = readAngle(groups, 'lon', groups.ew);
     return positionSchema.safeParse({ lat, lon }).data ?? null;

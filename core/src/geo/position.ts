@@ -8,10 +8,6 @@ export const positionSchema = z.object({
 /** Decimal degrees, north and east positive. */
 export type Position = z.infer<typeof positionSchema>;
 
-/** A box that spans the antimeridian has `west` greater than `east`. */
-export interface BoundingBox {
-  south: number;
-  west: number;
-  north: number;
-  east: number;
+export interface NamedPosition extends Position {
+  ident: string;
 }

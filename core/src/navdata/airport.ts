@@ -2,8 +2,10 @@ import { z } from 'zod';
 
 import { positionSchema } from '../geo/index.ts';
 
+export const ICAO_CODE_PATTERN = /^[A-Z]{4}$/;
+
 export const airportSummarySchema = positionSchema.extend({
-  icao: z.string().regex(/^[A-Z]{4}$/),
+  icao: z.string().regex(ICAO_CODE_PATTERN),
   iata: z.string().nullable(),
   name: z.string(),
   city: z.string().nullable(),

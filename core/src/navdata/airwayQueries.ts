@@ -1,5 +1,9 @@
-import type { BoundingBox } from '../geo/index.ts';
-import { areBoxesOverlapping, createBoxBetween, expandBox } from './boundingBox.ts';
+import {
+  areBoxesOverlapping,
+  createBoxBetween,
+  expandBox,
+  type BoundingBox,
+} from '../geo/index.ts';
 import type { SqlQuery } from './navDatabase.ts';
 import type { AirwaySegment } from './navpoint.ts';
 import { createBoxCondition } from './positionSql.ts';

@@ -1,4 +1,4 @@
-import type { Position } from '../geo/index.ts';
+import type { NamedPosition, Position } from '../geo/index.ts';
 
 export const NAVPOINT_KINDS = ['VOR', 'NDB', 'FIX'] as const;
 export type NavpointKind = (typeof NAVPOINT_KINDS)[number];
@@ -16,8 +16,8 @@ export interface Navpoint extends Position {
 export interface AirwaySegment {
   /** Every airway that shares this segment. */
   names: string[];
-  from: Position & { ident: string };
-  to: Position & { ident: string };
+  from: NamedPosition;
+  to: NamedPosition;
   minAltFt: number;
   maxAltFt: number;
 }

@@ -1,8 +1,12 @@
-import { RADIANS_PER_DEGREE, type BoundingBox, type Position } from '../geo/index.ts';
+import {
+  RADIANS_PER_DEGREE,
+  sortByDistance,
+  type BoundingBox,
+  type Position,
+} from '../geo/index.ts';
 import type { SqlQuery } from './navDatabase.ts';
 import type { Navpoint, NavpointKind } from './navpoint.ts';
 import { createBoxCondition, POSITION_COLUMNS } from './positionSql.ts';
-import { sortByDistance } from './sortByDistance.ts';
 
 const SELECT_NAVPOINTS = `SELECT CAST(id AS TEXT) AS id, ident, kind, name, freq, ${POSITION_COLUMNS}
   FROM navpoints`;

@@ -1,5 +1,5 @@
 import { computePathDistanceNm } from '../geo/index.ts';
-import type { RouteType } from '../route/index.ts';
+import { isLegOpenAt, type RouteType } from '../route/index.ts';
 import { formatCruiseAltitude, formatDistance, type Units } from '../units/index.ts';
 import type { DraftRoute } from './planDraft.ts';
 import type { PlanInputs } from './validateDraft.ts';
@@ -33,9 +33,7 @@ const checkRouteType: RouteCheck = (route, { routeType, rules }) => {
 };
 
 const checkAirwayLevels: RouteCheck = ({ points }, { cruiseFt }, units) => {
-  const closedLegs = points.filter(
-    ({ band }) => band && (cruiseFt < band.minAltFt || cruiseFt > band.maxAltFt),
-  );
+  const closedLegs = points.filter((point) => !isLegOpenAt(point, cruiseFt));
   const names = [...new Set(closedLegs.map(({ via }) => via))];
   if (names.length === 0) return null;
   const unlistedCount = names.length - MAX_LISTED_AIRWAY_COUNT;

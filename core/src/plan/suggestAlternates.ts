@@ -1,10 +1,6 @@
 import type { AircraftCategory, AircraftType } from '../aircraft/index.ts';
-import {
-  createBoxAround,
-  sortByDistance,
-  type AirportSummary,
-  type NavDatabase,
-} from '../navdata/index.ts';
+import { createBoxAround, sortByDistance } from '../geo/index.ts';
+import type { AirportSummary, NavDatabase } from '../navdata/index.ts';
 
 const MAX_SUGGESTION_COUNT = 8;
 

@@ -1,5 +1,5 @@
 import { findAircraft, type AircraftType } from '../aircraft/index.ts';
-import { airportSummarySchema, type AirportSummary } from '../navdata/index.ts';
+import { ICAO_CODE_PATTERN, type AirportSummary } from '../navdata/index.ts';
 import {
   MAX_VFR_CRUISE_FT,
   MIN_CRUISE_FT,
@@ -37,7 +37,7 @@ export interface DraftValidation {
 
 function validateAirport(text: string, airport: AirportSummary | null): string | null {
   const code = normalizeAirportCode(text);
-  if (!airportSummarySchema.shape.icao.safeParse(code).success) return 'Enter a 4-letter ICAO';
+  if (!ICAO_CODE_PATTERN.test(code)) return 'Enter a 4-letter ICAO';
   return airport?.icao === code ? null : `No airport has the code ${code}`;
 }
 

@@ -1,11 +1,11 @@
 import {
   computeDistanceNm,
+  divideGreatCircle,
+  intersectMeridian,
   listLegs,
   normalizeLongitude,
-  RADIANS_PER_DEGREE,
   type Position,
 } from '../geo/index.ts';
-import { divideGreatCircle } from './legGeometry.ts';
 import { createCoordinatePoint, type RoutePoint } from './routePoint.ts';
 
 export const MAX_DIRECT_LEG_NM = 700;
@@ -20,21 +20,13 @@ function roundPosition({ lat, lon }: Position): Position {
   return { lat: Math.round(lat) + 0, lon: normalizeLongitude(Math.round(lon)) + 0 };
 }
 
-/** The latitude at which the great circle through `from` and `to` crosses the meridian `lon`. */
-function computeCrossingLat(from: Position, to: Position, lon: number): number {
-  const sin = (degrees: number): number => Math.sin(degrees * RADIANS_PER_DEGREE);
-  const tan = (degrees: number): number => Math.tan(degrees * RADIANS_PER_DEGREE);
-  const weightedSum = tan(from.lat) * sin(to.lon - lon) + tan(to.lat) * sin(lon - from.lon);
-  return Math.atan(weightedSum / sin(to.lon - from.lon)) / RADIANS_PER_DEGREE;
-}
-
 function listMeridianCrossings(from: Position, to: Position): Position[] {
   const spanDeg = normalizeLongitude(to.lon - from.lon);
   const stepDeg = spanDeg < 0 ? -MERIDIAN_STEP_DEG : MERIDIAN_STEP_DEG;
   const firstLon = (Math.floor(from.lon / stepDeg) + 1) * stepDeg;
   const crossings: Position[] = [];
   for (let lon = firstLon; Math.abs(lon - from.lon) < Math.abs(spanDeg); lon += stepDeg) {
-    const crossing = roundPosition({ lat: computeCrossingLat(from, to, lon), lon });
+    const crossing = roundPosition(intersectMeridian(from, to, lon)!);
     const isWellSpaced = [crossings.at(-1) ?? from, to].every(
       (other) => computeDistanceNm(crossing, other) >= MIN_COORDINATE_SPACING_NM,
     );

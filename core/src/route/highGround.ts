@@ -1,6 +1,12 @@
-import { computeDistanceNm, type Position } from '../geo/index.ts';
-import { createBoxAround, type NavDatabase } from '../navdata/index.ts';
-import { computeDistanceToLegNm, divideGreatCircle } from './legGeometry.ts';
+import {
+  computeDistanceNm,
+  computeLegOffset,
+  createBoxAround,
+  createLeg,
+  divideGreatCircle,
+  type Position,
+} from '../geo/index.ts';
+import type { NavDatabase } from '../navdata/index.ts';
 
 /** A higher airway minimum is the floor of the upper airspace, whatever the terrain. */
 export const MAX_TERRAIN_MINIMUM_FT = 18_000;
@@ -24,7 +30,10 @@ async function findLocalMinimumFt(navDatabase: NavDatabase, position: Position):
   ]);
   const minimumFt = Math.min(
     ...segments
-      .filter(({ from, to }) => computeDistanceToLegNm(position, from, to) <= AIRWAY_RADIUS_NM)
+      .filter(
+        ({ from, to }) =>
+          computeLegOffset(createLeg(from, to), position).distanceNm <= AIRWAY_RADIUS_NM,
+      )
       .map(({ minAltFt }) => minAltFt),
   );
   const elevationFt = Math.max(...airports.map((airport) => airport.elevationFt));

@@ -26,6 +26,11 @@ export const routePointSchema = positionSchema.extend({
 /** A route is a list of these whose first and last elements are the airports. */
 export type RoutePoint = z.infer<typeof routePointSchema>;
 
+/** Whether the leg that ends at this point may be flown at `altitudeFt`. */
+export function isLegOpenAt({ band }: RoutePoint, altitudeFt: number): boolean {
+  return !band || (band.minAltFt <= altitudeFt && altitudeFt <= band.maxAltFt);
+}
+
 /** A point reached by a direct leg. */
 export function createDirectPoint(point: Omit<RoutePoint, 'via' | 'band'>): RoutePoint {
   const { ident, kind, lat, lon } = point;

@@ -1,12 +1,11 @@
 import {
   computeDistanceNm,
-  computeTrueCourseDeg,
+  computeTurnDeg,
+  createBoxAround,
   interpolatePosition,
-  normalizeLongitude,
   type Position,
 } from '../geo/index.ts';
 import {
-  createBoxAround,
   NAVPOINT_KINDS,
   type NavDatabase,
   type Navpoint,
@@ -43,9 +42,9 @@ function isUsableForVfr({ kind, ident }: Navpoint): boolean {
 
 async function listNavpointsAround(
   navDatabase: NavDatabase,
-  centre: Position,
+  center: Position,
 ): Promise<Navpoint[]> {
-  const box = createBoxAround(centre, SEARCH_RADIUS_NM);
+  const box = createBoxAround(center, SEARCH_RADIUS_NM);
   const groups = await Promise.all([
     navDatabase.listNavpoints(box, [...NAVPOINT_KINDS]),
     navDatabase.listOffAirwayFixes(box),
@@ -80,9 +79,7 @@ export async function findVfrWaypoints(
   }
 
   function isAcceptable({ navpoint, legNm, remainingNm, detourNm }: Candidate): boolean {
-    const turnDeg =
-      computeTrueCourseDeg(navpoint, dest) - computeTrueCourseDeg(navpoint, legStart) - 180;
-    if (Math.abs(normalizeLongitude(turnDeg)) > MAX_TURN_DEG) return false;
+    if (computeTurnDeg(legStart, navpoint, dest) > MAX_TURN_DEG) return false;
     // The allowance grows with the distance covered, so that early legs cannot use it all.
     const allowedDetourNm =
       MAX_DETOUR_SHARE * Math.min(totalNm, totalNm - remainingNm + MAX_LEG_NM);

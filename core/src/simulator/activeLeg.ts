@@ -1,11 +1,9 @@
 import {
   computeAngleBetweenDeg,
   computeDistanceNm,
-  computeTrueCourseDeg,
-  EARTH_RADIUS_NM,
-  offsetPosition,
-  RADIANS_PER_DEGREE,
-  type Position,
+  computeLegOffset,
+  type Leg,
+  type LegOffset,
 } from '../geo/index.ts';
 import type { AircraftState } from './sample.ts';
 
@@ -16,39 +14,20 @@ const ON_LEG_NM = 3;
 /** Circuits, holds and go-arounds stay within this distance of the active leg. */
 const MANOEUVRING_RANGE_NM = 20;
 
-export interface Leg {
-  from: Position;
-  to: Position;
-  lengthNm: number;
-  /** The initial great-circle course. */
-  trueCourseDeg: number;
-}
-
-interface LegOffset {
-  /** Negative before the leg's start, and above `lengthNm` past its end. */
-  alongTrackNm: number;
-  /** To the nearest point of the leg. */
-  distanceNm: number;
+interface LegFit extends LegOffset {
   /** `distanceNm` plus the heading penalty. */
   costNm: number;
 }
 
-function computeLegOffset(leg: Leg, aircraft: AircraftState): LegOffset {
-  const arc = computeDistanceNm(leg.from, aircraft) / EARTH_RADIUS_NM;
-  const angle = (computeTrueCourseDeg(leg.from, aircraft) - leg.trueCourseDeg) * RADIANS_PER_DEGREE;
-  const alongTrackNm = Math.atan2(Math.sin(arc) * Math.cos(angle), Math.cos(arc)) * EARTH_RADIUS_NM;
-
-  const nearestAlongNm = Math.min(Math.max(alongTrackNm, 0), leg.lengthNm);
-  const nearestPoint = offsetPosition(leg.from, leg.trueCourseDeg, nearestAlongNm);
-  const distanceNm = computeDistanceNm(nearestPoint, aircraft);
-
+function computeLegFit(leg: Leg, aircraft: AircraftState): LegFit {
+  const { alongTrackNm, distanceNm } = computeLegOffset(leg, aircraft);
   const headingErrorDeg = computeAngleBetweenDeg(aircraft.hdgDeg, leg.trueCourseDeg);
   const costNm = distanceNm + (OPPOSITE_HEADING_PENALTY_NM * headingErrorDeg) / 180;
   return { alongTrackNm, distanceNm, costNm };
 }
 
 function findNearestLegIndex(legs: readonly Leg[], aircraft: AircraftState): number {
-  const costsNm = legs.map((leg) => computeLegOffset(leg, aircraft).costNm);
+  const costsNm = legs.map((leg) => computeLegFit(leg, aircraft).costNm);
   return costsNm.indexOf(Math.min(...costsNm));
 }
 
@@ -61,9 +40,9 @@ export function selectInitialLegIndex(legs: readonly Leg[], aircraft: AircraftSt
 
 /** A waypoint is passed abeam, or earlier when the aircraft cuts the corner onto the next leg. */
 function hasCompletedLeg(leg: Leg, nextLeg: Leg, aircraft: AircraftState): boolean {
-  const { alongTrackNm, costNm } = computeLegOffset(leg, aircraft);
+  const { alongTrackNm, costNm } = computeLegFit(leg, aircraft);
   if (alongTrackNm >= leg.lengthNm) return true;
-  return alongTrackNm > leg.lengthNm / 2 && computeLegOffset(nextLeg, aircraft).costNm < costNm;
+  return alongTrackNm > leg.lengthNm / 2 && computeLegFit(nextLeg, aircraft).costNm < costNm;
 }
 
 function skipCompletedLegs(
@@ -85,14 +64,14 @@ export function selectActiveLegIndex(
   previousIndex: number,
   aircraft: AircraftState,
 ): number {
-  const getOffset = (index: number): LegOffset => computeLegOffset(legs[index] as Leg, aircraft);
+  const getFit = (index: number): LegFit => computeLegFit(legs[index] as Leg, aircraft);
 
   const activeIndex = skipCompletedLegs(legs, previousIndex, aircraft);
-  const { distanceNm } = getOffset(activeIndex);
+  const { distanceNm } = getFit(activeIndex);
   if (distanceNm <= ON_LEG_NM) return activeIndex;
 
   const nearestIndex = findNearestLegIndex(legs, aircraft);
-  const nearestCostNm = getOffset(nearestIndex).costNm;
+  const nearestCostNm = getFit(nearestIndex).costNm;
   const hasJoinedNearestLeg =
     nearestIndex > activeIndex
       ? nearestCostNm < distanceNm / 2

@@ -1,12 +1,14 @@
-import { computeDistanceNm, computeTrueCourseDeg, listLegs, type Position } from '../geo/index.ts';
+import {
+  computeDistanceNm,
+  createLeg,
+  listLegs,
+  type Leg,
+  type NamedPosition,
+} from '../geo/index.ts';
 import { MINUTES_PER_HOUR } from '../units/index.ts';
-import { selectActiveLegIndex, selectInitialLegIndex, type Leg } from './activeLeg.ts';
+import { selectActiveLegIndex, selectInitialLegIndex } from './activeLeg.ts';
 import { isFlying, type SimSample } from './sample.ts';
 import { isTeleport } from './teleport.ts';
-
-export interface NamedPosition extends Position {
-  ident: string;
-}
 
 export interface TrackedLeg extends Leg {
   to: NamedPosition;
@@ -30,17 +32,11 @@ export function createTrackedLegs(waypoints: readonly NamedPosition[]): TrackedL
   const legs: TrackedLeg[] = [];
   let distanceAfterNm = 0;
   for (const [from, to] of listLegs(waypoints).reverse()) {
-    const lengthNm = computeDistanceNm(from, to);
+    const leg = createLeg(from, to);
     // A leg between two waypoints at one position has no course to fly.
-    if (lengthNm === 0) continue;
-    legs.push({
-      from,
-      to,
-      lengthNm,
-      trueCourseDeg: computeTrueCourseDeg(from, to),
-      distanceAfterNm,
-    });
-    distanceAfterNm += lengthNm;
+    if (leg.lengthNm === 0) continue;
+    legs.push({ ...leg, to, distanceAfterNm });
+    distanceAfterNm += leg.lengthNm;
   }
   return legs.reverse();
 }

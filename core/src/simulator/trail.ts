@@ -1,9 +1,4 @@
-import {
-  computeAngleBetweenDeg,
-  computeDistanceNm,
-  computeTrueCourseDeg,
-  type Position,
-} from '../geo/index.ts';
+import { computeDistanceNm, computeTurnDeg, type Position } from '../geo/index.ts';
 import type { SimSample } from './sample.ts';
 import { isTeleport } from './teleport.ts';
 
@@ -25,8 +20,7 @@ export interface Trail {
 
 /** True when a straight line from `previous` to `next` also represents `point`. */
 function isRedundantPoint(previous: Position, point: Position, next: Position): boolean {
-  const inboundCourseDeg = computeTrueCourseDeg(point, previous) + 180;
-  const turnDeg = computeAngleBetweenDeg(inboundCourseDeg, computeTrueCourseDeg(point, next));
+  const turnDeg = computeTurnDeg(previous, point, next);
   return turnDeg < MIN_TURN_DEG && computeDistanceNm(previous, next) < MAX_POINT_SPACING_NM;
 }
 

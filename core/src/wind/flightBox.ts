@@ -3,13 +3,13 @@ import {
   computePathDistanceNm,
   interpolatePosition,
   listLegs,
+  NM_PER_DEGREE,
   normalizeLongitude,
   RADIANS_PER_DEGREE,
   type BoundingBox,
   type Position,
 } from '../geo/index.ts';
 
-const NM_PER_DEGREE = 60;
 const PATH_SPACING_NM = 100;
 /** Edges are rounded outward to this, so that similar flights share one cached response. */
 const EDGE_STEP_DEG = 5;

@@ -1,4 +1,4 @@
-import type { BoundingBox } from '../geo/index.ts';
+import { computeBoxWidthDeg, type BoundingBox } from '../geo/index.ts';
 
 /** The forecast's pressure levels from the lowest up, with their standard-atmosphere altitudes. */
 export const WIND_LEVELS = [
@@ -27,9 +27,8 @@ export interface GridSize {
 }
 
 /** The size of the 1° grid over `box`, whose edges are whole degrees and are all included. */
-export function measureWindGrid({ south, west, north, east }: BoundingBox): GridSize {
-  const widthDeg = east >= west ? east - west : east - west + 360;
-  return { rowCount: north - south + 1, columnCount: widthDeg + 1 };
+export function measureWindGrid(box: BoundingBox): GridSize {
+  return { rowCount: box.north - box.south + 1, columnCount: computeBoxWidthDeg(box) + 1 };
 }
 
 /** The size of one level of `box` at one time. */

@@ -1,9 +1,9 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 
 import { computeRouteWinds } from './index.ts';
 
 const DEPART_AT = new Date('2027-01-08T00:00:00Z');
-const HOUR_MS = 3_600_000;
 
 /** Flies a 777 at FL350 along the equator through each of `lons`. */
 function computeEquatorWinds(lons, sampleWind) {
@@ -38,7 +38,7 @@ describe('computeRouteWinds', () => {
   it('reaches a later leg at the time that the headwind before it gives', () => {
     // 1,200 nm takes about 2.6 h in still air, and 4.5 h into this wind.
     const { legs } = computeEquatorWinds([0, 20, 21, 40], (_position, _altitudeFt, timeMs) => ({
-      eastKt: timeMs < DEPART_AT.getTime() + 3.5 * HOUR_MS ? -200 : 30,
+      eastKt: timeMs < DEPART_AT.getTime() + 3.5 * millisecondsInHour ? -200 : 30,
       northKt: 0,
     }));
     expect(legs[1].tailwindKt).toBeCloseTo(30);

@@ -1,15 +1,18 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 
 import { createWindGrid } from '../../../test/support/windGrids.ts';
 import { decodeWindForecast, encodeWindGrid } from './index.ts';
 
 const START_MS = Date.parse('2027-01-08T00:00:00Z');
-const HOUR_MS = 3_600_000;
 const FT_AT_250_HPA = 33_999;
 const FT_AT_200_HPA = 38_662;
 
 function createForecast(computeWind, box = { south: 40, west: -20, north: 60, east: 20 }) {
-  const grid = createWindGrid({ box, timesMs: [START_MS, START_MS + 6 * HOUR_MS] }, computeWind);
+  const grid = createWindGrid(
+    { box, timesMs: [START_MS, START_MS + 6 * millisecondsInHour] },
+    computeWind,
+  );
   return decodeWindForecast(encodeWindGrid(grid).buffer);
 }
 
@@ -38,9 +41,9 @@ describe('sampleWind', () => {
       eastKt: timeMs === START_MS ? 0 : 60,
       northKt: 0,
     }));
-    expect(forecast.sampleWind(position, FT_AT_250_HPA, START_MS + HOUR_MS)?.eastKt).toBeCloseTo(
-      10,
-    );
+    expect(
+      forecast.sampleWind(position, FT_AT_250_HPA, START_MS + millisecondsInHour)?.eastKt,
+    ).toBeCloseTo(10);
   });
 
   it('halves the lowest level at sea level', () => {
@@ -50,7 +53,9 @@ describe('sampleWind', () => {
 
   it('samples the far corner at the last time above the top level', () => {
     const forecast = createForecast(({ lat, lon }) => ({ eastKt: lat, northKt: lon }));
-    expect(forecast.sampleWind({ lat: 60, lon: 20 }, 60_000, START_MS + 6 * HOUR_MS)).toEqual({
+    expect(
+      forecast.sampleWind({ lat: 60, lon: 20 }, 60_000, START_MS + 6 * millisecondsInHour),
+    ).toEqual({
       eastKt: 60,
       northKt: 20,
     });
@@ -74,7 +79,7 @@ describe('sampleWind', () => {
     ['west of the box', { lat: 50, lon: -20.1 }, START_MS],
     ['north of the box', { lat: 60.1, lon: 0 }, START_MS],
     ['before the first time', position, START_MS - 1],
-    ['after the last time', position, START_MS + 7 * HOUR_MS],
+    ['after the last time', position, START_MS + 7 * millisecondsInHour],
   ])('returns null %s', (_name, point, timeMs) => {
     const forecast = createForecast(() => ({ eastKt: 40, northKt: 0 }));
     expect(forecast.sampleWind(point, FT_AT_250_HPA, timeMs)).toBeNull();

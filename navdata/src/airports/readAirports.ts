@@ -1,4 +1,4 @@
-import type { AirportSummary, Frequency } from '@thirty-west/core/navdata';
+import { ICAO_CODE_PATTERN, type AirportSummary, type Frequency } from '@thirty-west/core/navdata';
 
 import { groupBy } from '../groupBy.ts';
 import { shortenAirportName, shortenCityName } from './displayNames.ts';
@@ -14,7 +14,7 @@ export interface SourceAirport extends AirportSummary {
 }
 
 function listIcaoCodes({ currentCode, ident }: AirportRow): string[] {
-  return [currentCode ?? '', ident].filter((code) => /^[A-Z]{4}$/.test(code));
+  return [currentCode ?? '', ident].filter((code) => ICAO_CODE_PATTERN.test(code));
 }
 
 /** Where two airports have the same code, the earlier and more important one gets it. */

@@ -1,3 +1,4 @@
+import type { NamedPosition } from '@thirty-west/core/geo';
 import type { AirwaySegment, Navpoint, NavpointKind } from '@thirty-west/core/navdata';
 import { FT_PER_FLIGHT_LEVEL } from '@thirty-west/core/units';
 
@@ -15,7 +16,7 @@ const AWY_VERSION = 640;
 const NAV_ROW_CODES = { ndb: '2', vor: '3', standaloneDme: '13' };
 const HIGH_LAYER_CODE = '2';
 
-export function createFix({ ident, lat, lon }: AirwaySegment['from']): SourceNavpoint {
+export function createFix({ ident, lat, lon }: NamedPosition): SourceNavpoint {
   return { ident, kind: 'FIX', lat, lon, name: null, freq: null };
 }
 

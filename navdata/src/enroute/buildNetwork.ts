@@ -1,10 +1,7 @@
-import { computeDistanceNm } from '@thirty-west/core/geo';
-import { sortByDistance } from '@thirty-west/core/navdata';
+import { computeDistanceNm, sortByDistance, type NamedPosition } from '@thirty-west/core/geo';
 
 import { createFix, type SourceNavpoint, type SourceSegment } from '../dat/enrouteDat.ts';
 import { groupBy } from '../groupBy.ts';
-
-type NamedPosition = SourceSegment['from'];
 
 export interface NetworkSources {
   navaids: SourceNavpoint[];

@@ -18,7 +18,7 @@ const CELL_OFFSETS = [-1, 0, 1];
 export function createNearbyIndex(
   points: Position[],
   radiusNm: number,
-): (centre: Position) => NearbyPoint[] {
+): (center: Position) => NearbyPoint[] {
   function getCell(position: Position): [number, number, number] {
     const { x, y, z } = convertToUnitVector(position);
     const scale = EARTH_RADIUS_NM / radiusNm;
@@ -26,15 +26,15 @@ export function createNearbyIndex(
   }
   const cells = groupBy(points.entries(), ([, point]) => getCell(point).join());
 
-  return (centre) => {
-    const [x, y, z] = getCell(centre);
+  return (center) => {
+    const [x, y, z] = getCell(center);
     const cellKeys = CELL_OFFSETS.flatMap((dx) =>
       CELL_OFFSETS.flatMap((dy) => CELL_OFFSETS.map((dz) => [x + dx, y + dy, z + dz].join())),
     );
     const nearbyPoints: NearbyPoint[] = [];
     for (const key of cellKeys) {
       for (const [index, position] of cells.get(key) ?? []) {
-        const distanceNm = computeDistanceNm(centre, position);
+        const distanceNm = computeDistanceNm(center, position);
         if (distanceNm <= radiusNm) nearbyPoints.push({ index, position, distanceNm });
       }
     }

@@ -6,6 +6,7 @@ import {
   type PublishedTrack,
   type TrackSystem,
 } from '@thirty-west/core/oceanic';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 
 import type { SubjectContext } from '../subject.ts';
@@ -23,7 +24,7 @@ export interface TrackStore extends RefreshJob {
   getTrackSet(): TrackSet | null;
 }
 
-const REFRESH_INTERVAL_MS = 10 * 60_000;
+const REFRESH_INTERVAL_MS = 10 * millisecondsInMinute;
 
 /** Holds the last good tracks of one system, and calls `onChange` after replacing them. */
 export function createTrackStore(

@@ -1,15 +1,14 @@
 import { systemClock } from '@thirty-west/core/time';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { createLogger } from '../logger.ts';
 import { createRefresher } from './refresher.ts';
 
-const MINUTE_MS = 60_000;
-
 function createTestRefresher() {
   const job = {
     name: 'test',
-    intervalMs: 10 * MINUTE_MS,
+    intervalMs: 10 * millisecondsInMinute,
     restore: vi.fn(async () => null),
     refresh: vi.fn(async () => {}),
     persist: vi.fn(async () => {}),
@@ -24,7 +23,7 @@ describe('createRefresher', () => {
   it('refreshes once in each interval', async () => {
     const { job, refresher } = createTestRefresher();
     await refresher.refresh();
-    await vi.advanceTimersByTimeAsync(25 * MINUTE_MS);
+    await vi.advanceTimersByTimeAsync(25 * millisecondsInMinute);
     expect(job.refresh).toHaveBeenCalledTimes(3);
   });
 
@@ -32,11 +31,11 @@ describe('createRefresher', () => {
     const { job, refresher } = createTestRefresher();
     const attemptMinutes = [];
     job.refresh.mockImplementation(async () => {
-      attemptMinutes.push(Date.now() / MINUTE_MS);
+      attemptMinutes.push(Date.now() / millisecondsInMinute);
       throw new Error('refused');
     });
     await refresher.refresh();
-    await vi.advanceTimersByTimeAsync(100 * MINUTE_MS);
+    await vi.advanceTimersByTimeAsync(100 * millisecondsInMinute);
     expect(attemptMinutes).toEqual([0, 0.5, 1.5, 3.5, 7.5, 15.5, 31.5, 61.5, 91.5]);
   });
 
@@ -45,7 +44,7 @@ describe('createRefresher', () => {
     job.refresh.mockRejectedValueOnce(new Error('refused'));
     await refresher.refresh();
     expect(refresher.getStatus()).toMatchObject({ updatedAt: null, failureCount: 1 });
-    await vi.advanceTimersByTimeAsync(MINUTE_MS);
+    await vi.advanceTimersByTimeAsync(millisecondsInMinute);
     expect(refresher.getStatus()).toMatchObject({ updatedAt: new Date(30_000), failureCount: 0 });
   });
 

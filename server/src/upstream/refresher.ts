@@ -1,4 +1,5 @@
 import type { Clock } from '@thirty-west/core/time';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { Logger } from '../logger.ts';
 
@@ -33,7 +34,7 @@ export interface Refresher {
 }
 
 const FIRST_RETRY_DELAY_MS = 30_000;
-const MAX_RETRY_DELAY_MS = 30 * 60_000;
+const MAX_RETRY_DELAY_MS = 30 * millisecondsInMinute;
 
 function computeRetryDelayMs(failureCount: number): number {
   return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);

@@ -20,7 +20,7 @@ const PACIFIC_NOTAMS = [...OAKLAND_MESSAGE.split('\n\n'), FUKUOKA_MESSAGE];
 const ALL_MESSAGES = [NAT_MESSAGE, ...PACIFIC_NOTAMS].join('\n');
 const ERROR_PAGE = '<html><body><h1>403 Forbidden</h1></body></html>';
 
-const parse = (text) => parseTrackText(text, NOW);
+const parseText = (text) => parseTrackText(text, NOW);
 const createNatBody = (texts, fields = {}) =>
   JSON.stringify(texts.map((text) => ({ condition_message: text, ...fields })));
 const createDaipBody = (texts, fields = {}) =>
@@ -31,7 +31,9 @@ const createDaipBody = (texts, fields = {}) =>
 
 describe('parseNatFeed', () => {
   it('joins parts that arrive as separate elements', () => {
-    expect(parseNatFeed(createNatBody(NAT_MESSAGE.split('\n\n')), NOW)).toEqual(parse(NAT_MESSAGE));
+    expect(parseNatFeed(createNatBody(NAT_MESSAGE.split('\n\n')), NOW)).toEqual(
+      parseText(NAT_MESSAGE),
+    );
   });
 
   it('prefers the window of the envelope', () => {
@@ -88,7 +90,7 @@ describe('parsePacificFeed', () => {
 
 describe('parseTrackText', () => {
   it('reads both oceans from one text', () => {
-    const { tracks, problems } = parse(ALL_MESSAGES);
+    const { tracks, problems } = parseText(ALL_MESSAGES);
     expect(tracks.map(({ id }) => id).join('')).toBe('ABCYZ128F');
     expect(problems).toEqual([]);
   });
@@ -105,7 +107,7 @@ describe('parseTrackText', () => {
     ['quote markers', (text) => text.replaceAll(/^/gm, '> ')],
     ['an HTML page', (text) => `<html><script>a<b</script><p>${text.replaceAll('\n', '<br>')}`],
   ])('is unaffected by %s', (_, transform) => {
-    expect(parse(transform(ALL_MESSAGES))).toEqual(parse(ALL_MESSAGES));
+    expect(parseText(transform(ALL_MESSAGES))).toEqual(parseText(ALL_MESSAGES));
   });
 
   it.each([
@@ -126,7 +128,7 @@ describe('parseTrackText', () => {
       JSON.stringify({ notamList: PACIFIC_NOTAMS.map((icaoMessage) => ({ icaoMessage })) }),
     ],
   ])('reads a %s response', (_, body) => {
-    expect(parse(body)).toEqual(parse(PACIFIC_NOTAMS.join('\n')));
+    expect(parseText(body)).toEqual(parseText(PACIFIC_NOTAMS.join('\n')));
   });
 
   it.each([
@@ -134,7 +136,7 @@ describe('parseTrackText', () => {
     ['truncated JSON', createNatBody([NAT_MESSAGE]).slice(0, -9), 'This JSON is cut off'],
     ['oversized text', NAT_MESSAGE.padEnd(MAX_TRACK_TEXT_LENGTH + 1), 'larger than 1 MB'],
   ])('explains why it cannot read %s', (_, text, explanation) => {
-    expect(parse(text)).toEqual({
+    expect(parseText(text)).toEqual({
       tracks: [],
       problems: [{ kind: 'UNREADABLE_INPUT', description: expect.stringContaining(explanation) }],
     });
@@ -143,7 +145,7 @@ describe('parseTrackText', () => {
 
 describe('fuzzing', () => {
   function expectWellFormedResult(text) {
-    const { tracks, problems } = parse(text);
+    const { tracks, problems } = parseText(text);
     expect(tracks.length + problems.length).toBeGreaterThan(0);
     for (const track of publishedTrackSchema.array().parse(tracks)) {
       expect(track.fixes.length).toBeGreaterThan(1);
@@ -179,10 +181,10 @@ describe('fuzzing', () => {
   });
 
   it('never returns a track with missing points from a truncated message', () => {
-    const completeFixLists = parse(ALL_MESSAGES).tracks.map(({ fixes }) => fixes);
+    const completeFixLists = parseText(ALL_MESSAGES).tracks.map(({ fixes }) => fixes);
     fc.assert(
       fc.property(fc.nat(ALL_MESSAGES.length), (length) => {
-        for (const { fixes } of parse(ALL_MESSAGES.slice(0, length)).tracks) {
+        for (const { fixes } of parseText(ALL_MESSAGES.slice(0, length)).tracks) {
           expect(completeFixLists).toContainEqual(fixes);
         }
       }),

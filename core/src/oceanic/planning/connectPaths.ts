@@ -1,4 +1,4 @@
-import { createDirectPoint, type RoutePoint } from '../../route/index.ts';
+import { createDirectPoint, isLegOpenAt, type RoutePoint } from '../../route/index.ts';
 import { formatTrackDesignator, type ResolvedTrack, type TrackPoint } from '../track.ts';
 import { getPathEnd, type ConnectionDirection, type ConnectionSearch } from './connectionSearch.ts';
 
@@ -13,12 +13,6 @@ export interface OceanPath {
 /** An `OceanPath` extended to both airports. */
 export interface OceanRoute extends Omit<OceanPath, 'points'> {
   waypoints: RoutePoint[];
-}
-
-function isOpenAt(route: RoutePoint[], cruiseFt: number): boolean {
-  return route.every(
-    ({ band }) => !band || (band.minAltFt <= cruiseFt && cruiseFt <= band.maxAltFt),
-  );
 }
 
 /**
@@ -38,9 +32,8 @@ async function connectToAirport(
     const routes = await searchConnections(direction, endpoints, searchedPath.cruiseFt);
     pendingPaths.forEach((path, index) => {
       const route = routes[index]!;
-      if (path.cruiseFt === searchedPath.cruiseFt || isOpenAt(route, path.cruiseFt)) {
-        routeByPath.set(path, route);
-      }
+      const isOpen = route.every((point) => isLegOpenAt(point, path.cruiseFt));
+      if (path.cruiseFt === searchedPath.cruiseFt || isOpen) routeByPath.set(path, route);
     });
   }
   return paths.map((path) => routeByPath.get(path)!);

@@ -1,8 +1,8 @@
 import {
   computeDistanceNm,
+  intersectMeridian,
   listLegs,
   normalizeLongitude,
-  RADIANS_PER_DEGREE,
   type Position,
 } from '../../geo/index.ts';
 import { TRACK_SYSTEMS, type TrackDirection, type TrackSystem } from '../track.ts';
@@ -16,18 +16,6 @@ export const MID_OCEAN_MERIDIANS = {
 export interface OceanCrossing {
   system: TrackSystem;
   direction: TrackDirection;
-}
-
-/** The point at which the great circle from `from` to `to` meets the meridian `lon`, if it does. */
-export function intersectMeridian(from: Position, to: Position, lon: number): Position | null {
-  const spanRad = normalizeLongitude(to.lon - from.lon) * RADIANS_PER_DEGREE;
-  const offsetRad = normalizeLongitude(lon - from.lon) * RADIANS_PER_DEGREE;
-  const fraction = offsetRad / spanRad;
-  if (spanRad === 0 || fraction < 0 || fraction > 1) return null;
-
-  const fromTerm = Math.tan(from.lat * RADIANS_PER_DEGREE) * Math.sin(spanRad - offsetRad);
-  const toTerm = Math.tan(to.lat * RADIANS_PER_DEGREE) * Math.sin(offsetRad);
-  return { lat: Math.atan((fromTerm + toTerm) / Math.sin(spanRad)) / RADIANS_PER_DEGREE, lon };
 }
 
 /** The distance along `route` to its first crossing of the meridian `lon`, if it has one. */

@@ -1,11 +1,12 @@
 import {
   computeDistanceNm,
   formatIcaoCoordinate,
+  intersectMeridian,
   normalizeCourse,
   type Position,
 } from '../../geo/index.ts';
 import type { TrackPoint } from '../track.ts';
-import { intersectMeridian, MID_OCEAN_MERIDIANS, type OceanCrossing } from './crossing.ts';
+import { MID_OCEAN_MERIDIANS, type OceanCrossing } from './crossing.ts';
 import { listBoundaryGateways, OCEANS, type Meridian } from './oceans.ts';
 
 /** A gateway joins the first meridian that lies between these distances from it. */

@@ -1,16 +1,11 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
 import type { Flight } from '../../flight/index.ts';
-import { computePathDistanceNm, listLegs } from '../../geo/index.ts';
+import { computePathDistanceNm, intersectMeridian, listLegs } from '../../geo/index.ts';
 import { sampleProfile } from '../../profile/index.ts';
 import { createDirectPoint, type RoutePoint } from '../../route/index.ts';
 import { formatTrackDesignator, type ResolvedTrack, type TrackSystem } from '../track.ts';
-import {
-  findOceanCrossing,
-  intersectMeridian,
-  measureToMeridianNm,
-  MID_OCEAN_MERIDIANS,
-} from './crossing.ts';
+import { findOceanCrossing, measureToMeridianNm, MID_OCEAN_MERIDIANS } from './crossing.ts';
 
 /** The oceanic part of a route, as indexes into its waypoints. */
 export interface OceanSpan {

@@ -1,11 +1,12 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { canChooseTrack, getTrackStatus, isInWindow, suggestDeparture } from './trackWindow.ts';
 
-const HOUR_MS = 3_600_000;
 /** `hours` after midnight on the day of the window, which runs from 01:00 to 08:00. */
-const createTime = (hours) => new Date(Date.UTC(2027, 0, 1) + Math.round(hours * HOUR_MS));
+const createTime = (hours) =>
+  new Date(Date.UTC(2027, 0, 1) + Math.round(hours * millisecondsInHour));
 const WINDOW = { validFrom: createTime(1).toISOString(), validTo: createTime(8).toISOString() };
 
 describe('getTrackStatus', () => {
@@ -31,7 +32,7 @@ describe('canChooseTrack', () => {
 });
 
 describe('suggestDeparture', () => {
-  const suggest = (departHours, enrouteHours, nowHours) =>
+  const suggestFromHours = (departHours, enrouteHours, nowHours) =>
     suggestDeparture(
       WINDOW,
       { departAt: createTime(departHours), crossingAt: createTime(departHours + enrouteHours) },
@@ -39,24 +40,26 @@ describe('suggestDeparture', () => {
     );
 
   it('delays a flight that crosses too early', () => {
-    expect(suggest(-6, 3.5, -6)).toEqual(createTime(-2));
+    expect(suggestFromHours(-6, 3.5, -6)).toEqual(createTime(-2));
   });
 
   it('advances a flight that crosses too late', () => {
-    expect(suggest(6, 3.5, 0)).toEqual(createTime(4));
+    expect(suggestFromHours(6, 3.5, 0)).toEqual(createTime(4));
   });
 
   it('returns null when an immediate departure crosses too late', () => {
-    expect(suggest(5, 3.5, 5)).toBeNull();
+    expect(suggestFromHours(5, 3.5, 5)).toBeNull();
   });
 
   it('always suggests a future time that crosses inside the window', () => {
     const hours = (min, max) => fc.double({ min, max, noNaN: true });
     fc.assert(
       fc.property(hours(-24, 24), hours(1, 9), hours(-24, -2), (depart, enroute, now) => {
-        const departAt = suggest(depart, enroute, now);
+        const departAt = suggestFromHours(depart, enroute, now);
         expect(departAt >= createTime(now)).toBe(true);
-        expect(isInWindow(WINDOW, new Date(departAt.getTime() + enroute * HOUR_MS))).toBe(true);
+        expect(
+          isInWindow(WINDOW, new Date(departAt.getTime() + enroute * millisecondsInHour)),
+        ).toBe(true);
       }),
     );
   });

@@ -1,5 +1,9 @@
-import { computeDistanceNm, computePathDistanceNm, type Position } from '../../geo/index.ts';
-import { sortByDistance } from '../../navdata/index.ts';
+import {
+  computeDistanceNm,
+  computePathDistanceNm,
+  sortByDistance,
+  type Position,
+} from '../../geo/index.ts';
 import type { TrackPoint } from '../track.ts';
 
 /** No leg of a published track is longer. */

@@ -1,4 +1,6 @@
-const CYCLE_MS = 28 * 24 * 60 * 60_000;
+import { millisecondsInDay } from 'date-fns/constants';
+
+const CYCLE_MS = 28 * millisecondsInDay;
 /** The start of cycle 2609. */
 const REFERENCE_START_MS = Date.parse('2026-09-03T09:01Z');
 

@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { Database } from '../../database/database.ts';
 import type { SubjectContext } from '../../subject.ts';
 import type { RefreshJob } from '../../upstream/refresher.ts';
@@ -17,7 +19,7 @@ interface FetchedMetafile extends FaaMetafile {
 }
 
 /** How often the clock is compared with the indexed cycle, which takes no request. */
-const CYCLE_CHECK_INTERVAL_MS = 10 * 60_000;
+const CYCLE_CHECK_INTERVAL_MS = 10 * millisecondsInMinute;
 const INSERT_BATCH_SIZE = 1_000;
 
 function replaceStoredIndex(db: Database, metafile: FetchedMetafile): Promise<void> {

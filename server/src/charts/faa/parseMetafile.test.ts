@@ -51,8 +51,11 @@ describe('parseMetafile', () => {
     expect(parseCharts([{}, record]).map(({ pdfName }) => pdfName)).toEqual(['A.PDF']);
   });
 
-  it('derives a missing ICAO code in the contiguous states only', () => {
+  it('derives a missing ICAO code in the contiguous states', () => {
     expect(parseCharts([{}], { icao: '' })).toMatchObject([{ icao: 'KAAA' }]);
+  });
+
+  it('derives no ICAO code in Alaska', () => {
     expect(() => parseCharts([{}], { icao: '', state: 'AK' })).toThrow('lists no chart');
   });
 

@@ -1,4 +1,5 @@
 import type { ChartType } from '@thirty-west/core/charts';
+import { ICAO_CODE_PATTERN } from '@thirty-west/core/navdata';
 import { Parser, type Handler } from 'htmlparser2';
 import { z } from 'zod';
 
@@ -72,7 +73,7 @@ function readRecords(xml: string): MetafileRecord[] {
 /** Simulators and our airport data put a K before a three-letter FAA code that has no ICAO code. */
 function findIcao({ icao_ident, apt_ident, stateCode }: MetafileRecord): string | undefined {
   const fallback = STATES_WITHOUT_K_PREFIX.includes(stateCode) ? '' : `K${apt_ident}`;
-  return [icao_ident, fallback].find((code) => /^[A-Z]{4}$/.test(code));
+  return [icao_ident, fallback].find((code) => ICAO_CODE_PATTERN.test(code));
 }
 
 function convertRecord(record: MetafileRecord): FaaChart | null {

@@ -1,9 +1,8 @@
 import { systemClock } from '@thirty-west/core/time';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { createAirportWeatherCache } from './airportWeatherCache.ts';
-
-const MINUTE_MS = 60_000;
 
 function createCache() {
   const fetchReports = vi.fn(async (icaos) =>
@@ -26,7 +25,7 @@ describe('createAirportWeatherCache', () => {
     const { cache, fetchReports } = createCache();
     for (let minute = 0; minute <= 3; minute++) {
       await cache.getWeather('EGLL');
-      await vi.advanceTimersByTimeAsync(MINUTE_MS);
+      await vi.advanceTimersByTimeAsync(millisecondsInMinute);
     }
     expect(fetchReports).toHaveBeenCalledTimes(2);
   });
@@ -54,9 +53,9 @@ describe('createAirportWeatherCache', () => {
     await cache.getWeather('EGLL');
     fetchReports.mockRejectedValue(new Error('refused'));
 
-    await vi.advanceTimersByTimeAsync(59 * MINUTE_MS);
+    await vi.advanceTimersByTimeAsync(59 * millisecondsInMinute);
     await expect(cache.getWeather('EGLL')).resolves.toMatchObject({ icao: 'EGLL' });
-    await vi.advanceTimersByTimeAsync(2 * MINUTE_MS);
+    await vi.advanceTimersByTimeAsync(2 * millisecondsInMinute);
     await expect(cache.getWeather('EGLL')).rejects.toThrow('refused');
   });
 
@@ -64,7 +63,7 @@ describe('createAirportWeatherCache', () => {
     const { cache, fetchReports } = createCache();
     await cache.getWeather('EGLL');
     fetchReports.mockReturnValue(new Promise(() => {}));
-    await vi.advanceTimersByTimeAsync(10 * MINUTE_MS);
+    await vi.advanceTimersByTimeAsync(10 * millisecondsInMinute);
 
     const result = cache.getWeather('EGLL');
     await vi.advanceTimersByTimeAsync(4_000);

@@ -1,6 +1,7 @@
 import type { Clock } from '@thirty-west/core/time';
 import type { AirportWeather } from '@thirty-west/core/weather';
 import DataLoader from 'dataloader';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { HTTPException } from 'hono/http-exception';
 import { LRUCache } from 'lru-cache';
 import { RateLimiterMemory, RateLimiterQueue } from 'rate-limiter-flexible';
@@ -17,9 +18,9 @@ const MAX_BATCH_SIZE = 100;
 const MAX_PENDING_AIRPORT_COUNT = 600;
 
 const MAX_CACHED_AIRPORT_COUNT = 20_000;
-const FRESH_MS = 3 * 60_000;
+const FRESH_MS = 3 * millisecondsInMinute;
 /** While the feed fails, a report is served for this long. The app shows its age. */
-const STALE_IF_ERROR_MS = 60 * 60_000;
+const STALE_IF_ERROR_MS = 60 * millisecondsInMinute;
 /** Longer than a wait for the next batch, and shorter than the app's request timeout. */
 const FALLBACK_TIMEOUT_MS = 4_000;
 

@@ -22,9 +22,9 @@ describe('renderTile', () => {
   it('places a cloud at its Web Mercator position', async () => {
     const clouds = createField((lon) => (lat) => (lat === 60 && lon === -30 ? 100 : 0), 1);
     const png = await renderTile({ clouds }, { layer: 'clouds', z: 3, x: 3, y: 2 });
-    const [, , , centreAlpha] = await readPixel(png, 85, 82);
+    const [, , , centerAlpha] = await readPixel(png, 85, 82);
     const [, , , outsideAlpha] = await readPixel(png, 85, 95);
-    expect(centreAlpha).toBeGreaterThan(200);
+    expect(centerAlpha).toBeGreaterThan(200);
     expect(outsideAlpha).toBe(0);
   });
 

@@ -29,10 +29,10 @@ const PALETTES: Record<WeatherLayer, Palette> = {
 /** Samples `field` at the centre of each square of `cellSizePx` in a Web Mercator tile. */
 function sampleTile(field: GlobalField, { z, x, y }: Tile, cellSizePx: number): Float32Array {
   const cellCount = WEATHER_TILE_SIZE_PX / cellSizePx;
-  const centres = Array.from({ length: cellCount }, (_, cell) => (cell + 0.5) / cellCount);
-  const lons = centres.map((centre) => ((x + centre) / 2 ** z) * 360 - 180);
-  const lats = centres
-    .map((centre) => Math.PI * (1 - (2 * (y + centre)) / 2 ** z))
+  const centers = Array.from({ length: cellCount }, (_, cell) => (cell + 0.5) / cellCount);
+  const lons = centers.map((center) => ((x + center) / 2 ** z) * 360 - 180);
+  const lats = centers
+    .map((center) => Math.PI * (1 - (2 * (y + center)) / 2 ** z))
     .map((mercatorY) => Math.atan(Math.sinh(mercatorY)) / RADIANS_PER_DEGREE);
   return resampleField(field, lats, lons);
 }

@@ -1,5 +1,6 @@
 import type { WeatherTileSet } from '@thirty-west/core/weather';
 import { addMinutes } from 'date-fns/addMinutes';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import { desc, ne } from 'drizzle-orm';
 
@@ -21,7 +22,7 @@ export interface TileStore extends RefreshJob {
 
 type ForecastRow = typeof tileForecasts.$inferSelect;
 
-const REFRESH_INTERVAL_MS = 5 * 60_000;
+const REFRESH_INTERVAL_MS = 5 * millisecondsInMinute;
 
 function describeTileSet({ validAt, issuedAt }: { validAt: Date; issuedAt: Date }): WeatherTileSet {
   return {

@@ -1,5 +1,6 @@
 import { WIND_STEP_HOURS } from '@thirty-west/core/wind';
 import { addHours } from 'date-fns/addHours';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { max } from 'date-fns/max';
 import { subHours } from 'date-fns/subHours';
 import { lt } from 'drizzle-orm';
@@ -18,7 +19,7 @@ export interface WindStore extends RefreshJob {
 
 type FrameRow = typeof windFrames.$inferSelect;
 
-const REFRESH_INTERVAL_MS = 15 * 60_000;
+const REFRESH_INTERVAL_MS = 15 * millisecondsInMinute;
 const FORECAST_HOURS = 36;
 /** Past frames are kept so that a flight under way can still update its winds. */
 const RETENTION_HOURS = 18;

@@ -1,7 +1,7 @@
+import type { NamedPosition } from '@thirty-west/core/geo';
 import {
   computeRouteProgress,
   createTrackedLegs,
-  type NamedPosition,
   type RouteProgress,
   type SimSample,
 } from '@thirty-west/core/simulator';

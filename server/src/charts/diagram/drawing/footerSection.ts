@@ -45,7 +45,7 @@ export function createFooterSection(airfield: Airfield, dates: DataDates): PageS
   const credits = listCredits(airfield, dates);
   const lines = [
     ...listOmissions(airfield).map((text) => ({ text, style: { size: 6, isBold: true } })),
-    ...credits.map((text) => ({ text, style: { size: 5.5, color: COLORS.quiet } })),
+    ...credits.map((text) => ({ text, style: { size: 5.5, color: COLORS.secondaryText } })),
   ];
   const height = LEGEND_HEIGHT + (lines.length - 1) * LINE_HEIGHT;
 

@@ -38,8 +38,8 @@ export function createFrequencySection(frequencies: Frequency[]): PageSection {
         const cellLeft = MARGIN + serviceIndex * cellWidth;
         const left = cellLeft + CELL_PADDING;
         document.lineWidth(0.8).rect(cellLeft, top, cellWidth, height);
-        document.fillAndStroke(COLORS.fill, COLORS.ink);
-        const nameStyle = { size: 5.5, isBold: true, color: COLORS.quiet };
+        document.fillAndStroke(COLORS.fill, COLORS.foreground);
+        const nameStyle = { size: 5.5, isBold: true, color: COLORS.secondaryText };
         drawText(document, name.toUpperCase(), { x: left, y: top + 6.5 }, nameStyle);
         channels.forEach(({ mhz }, index) => {
           const x = left + (index % columnCount) * VALUE_WIDTH;

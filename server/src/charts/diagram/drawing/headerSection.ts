@@ -31,10 +31,10 @@ export function createHeaderSection(airport: AirportRecord): PageSection {
 
       drawText(document, airport.icao, { x: MARGIN, y: top + 14 }, CODE_STYLE);
       drawName(airport.name, 8.5, { size: 11, isBold: true });
-      drawName(formatLocation(airport), 20.5, { size: 7.5, color: COLORS.quiet });
+      drawName(formatLocation(airport), 20.5, { size: 7.5, color: COLORS.secondaryText });
       drawFact('AIRPORT DIAGRAM', 4, { size: 8, isBold: true, color: COLORS.accent });
       drawFact(formatElevation(airport), 14.5, { size: 8, isBold: true });
-      drawFact(formatPosition(airport), 24.5, { size: 6.5, color: COLORS.quiet });
+      drawFact(formatPosition(airport), 24.5, { size: 6.5, color: COLORS.secondaryText });
     },
   };
 }

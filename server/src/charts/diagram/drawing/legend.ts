@@ -26,7 +26,7 @@ const ENTRIES: LegendEntry[] = [
   {
     title: 'Runway',
     isShown: ({ runways }) => runways.some(({ surface }) => !isUnpaved(surface)),
-    drawSymbol: (document) => drawSwatch(document, COLORS.ink),
+    drawSymbol: (document) => drawSwatch(document, COLORS.foreground),
   },
   {
     title: 'Unpaved runway',
@@ -38,7 +38,7 @@ const ENTRIES: LegendEntry[] = [
     isShown: ({ runways }) =>
       runways.some(({ ends }) => ends.some((end) => end.displacedThresholdFt > 0)),
     drawSymbol: (document) => {
-      drawSwatch(document, COLORS.ink).lineWidth(0.7);
+      drawSwatch(document, COLORS.foreground).lineWidth(0.7);
       const [origin, right] = [
         { x: -SYMBOL_WIDTH / 2, y: 0 },
         { x: 0, y: 0 },

@@ -57,7 +57,11 @@ export function createMapSection(airfield: Airfield): PageSection {
       };
       document.save().rect(MARGIN, top, CONTENT_WIDTH, height).clip();
       drawLayers(canvas, airfield);
-      document.restore().lineWidth(0.8).rect(MARGIN, top, CONTENT_WIDTH, height).stroke(COLORS.ink);
+      document
+        .restore()
+        .lineWidth(0.8)
+        .rect(MARGIN, top, CONTENT_WIDTH, height)
+        .stroke(COLORS.foreground);
     },
   };
 }

@@ -33,7 +33,7 @@ function drawScaleBar({ document, pointsPerMetre }: MapCanvas, left: number, y: 
     for (let index = 0; index < SCALE_BAR_DIVISION_COUNT; index++) {
       document
         .rect(left + index * divisionWidth, y + side, divisionWidth, side * SCALE_BAR_HEIGHT)
-        .fillAndStroke(index % 2 === 0 ? COLORS.ink : COLORS.paper, COLORS.ink);
+        .fillAndStroke(index % 2 === 0 ? COLORS.foreground : COLORS.background, COLORS.foreground);
     }
     ['0', formatInteger(length / 2), `${formatInteger(length)} ${unit}`].forEach((text, index) => {
       const anchor = { x: left + (index * width) / 2, y: y + side * 7.5 };
@@ -46,8 +46,8 @@ function drawScaleBar({ document, pointsPerMetre }: MapCanvas, left: number, y: 
 function drawNorthArrow({ document }: MapCanvas, x: number, y: number, position: Position): void {
   const variationDeg = computeMagneticVariationDeg(position);
   document.save().translate(x, y + 3);
-  document.lineWidth(0.4).circle(0, 0, 10).stroke(COLORS.rule);
-  document.polygon([0, -10], [3.6, 7], [0, 4], [-3.6, 7]).fill(COLORS.ink);
+  document.lineWidth(0.4).circle(0, 0, 10).stroke(COLORS.border);
+  document.polygon([0, -10], [3.6, 7], [0, 4], [-3.6, 7]).fill(COLORS.foreground);
   document.rotate(variationDeg).polygon([0, -10], [0.7, 0], [-0.7, 0]).fill(COLORS.accent);
   document.restore();
 

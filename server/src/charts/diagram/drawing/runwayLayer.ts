@@ -18,7 +18,7 @@ interface RunwayDirection {
 
 const MIN_RUNWAY_WIDTH = 2.5;
 const BADGE_SIZE = { width: 17.5, height: 15 };
-const DIMENSION_STYLE = { size: 5.5, isBold: true, background: COLORS.paper };
+const DIMENSION_STYLE = { size: 5.5, isBold: true, background: COLORS.background };
 const DIMENSION_FRACTIONS = [0.5, 0.45, 0.55, 0.4, 0.6, 0.35, 0.65, 0.3, 0.7, 0.2, 0.8, 0.1, 0.9];
 
 const BADGE_DISTANCE = 12;
@@ -65,14 +65,14 @@ export function drawDisplacedThreshold(
       applyOffset(axis, distance - 2.5 * arm, arm),
     ]);
   }
-  document.stroke(COLORS.paper);
+  document.stroke(COLORS.background);
 }
 
 function drawRunway(canvas: MapCanvas, runway: PlacedRunway): void {
   const { document, labelSpace, pointsPerMetre } = canvas;
   const axis = computeAxis(canvas, runway);
   const [length, width] = [measureDistance(...axis), computeWidth(canvas, runway)];
-  const color = isUnpaved(runway.surface) ? COLORS.unpavedRunway : COLORS.ink;
+  const color = isUnpaved(runway.surface) ? COLORS.unpavedRunway : COLORS.foreground;
   tracePolyline(document.lineWidth(width), axis).stroke(color);
   const center = applyOffset(axis, length / 2);
   labelSpace.reserve({ center, width: length, height: width, angleDeg: measureAngleDeg(axis) });
@@ -94,8 +94,8 @@ export function drawRunways(canvas: MapCanvas, runways: PlacedRunway[]): void {
 function drawBadge(document: PDFKit.PDFDocument, direction: RunwayDirection, box: Box): void {
   const { center, width, height } = box;
   const { x, y } = center;
-  const style = { color: COLORS.paper, align: 'center', maxWidth: width - 2.5 } as const;
-  document.roundedRect(x - width / 2, y - height / 2, width, height, 2.5).fill(COLORS.ink);
+  const style = { color: COLORS.background, align: 'center', maxWidth: width - 2.5 } as const;
+  document.roundedRect(x - width / 2, y - height / 2, width, height, 2.5).fill(COLORS.foreground);
   drawText(document, direction.end.ident, { x, y: y - 2.7 }, { ...style, size: 7, isBold: true });
   drawText(document, direction.heading, { x, y: y + 3.7 }, { ...style, size: 5 });
 }
@@ -117,7 +117,7 @@ export function drawRunwayBadges(canvas: MapCanvas, runways: PlacedRunway[]): vo
 
   document.lineWidth(0.4);
   for (const { direction, box } of badges) {
-    tracePolyline(document, [direction.axis[0], box.center]).stroke(COLORS.ink);
+    tracePolyline(document, [direction.axis[0], box.center]).stroke(COLORS.foreground);
   }
   for (const { direction, box } of badges) drawBadge(document, direction, box);
 }

@@ -53,13 +53,13 @@ export function createRunwayTableSection(runways: RunwayRecord[]): PageSection {
       const getRowTop = (rowIndex: number): number => top + (rowIndex + 1) * ROW_HEIGHT;
       document.rect(MARGIN, top, CONTENT_WIDTH, ROW_HEIGHT).fill(COLORS.fill).lineWidth(0.3);
       for (const y of [...rows.keys()].map(getRowTop)) {
-        document.moveTo(MARGIN, y).lineTo(CONTENT_RIGHT, y).stroke(COLORS.rule);
+        document.moveTo(MARGIN, y).lineTo(CONTENT_RIGHT, y).stroke(COLORS.border);
       }
-      document.lineWidth(0.8).rect(MARGIN, top, CONTENT_WIDTH, height).stroke(COLORS.ink);
+      document.lineWidth(0.8).rect(MARGIN, top, CONTENT_WIDTH, height).stroke(COLORS.foreground);
 
       COLUMNS.forEach(({ title, formatCell }, columnIndex) => {
         const x = MARGIN + columnIndex * columnWidth + CELL_PADDING;
-        const titleStyle = { size: 5.5, isBold: true, color: COLORS.quiet };
+        const titleStyle = { size: 5.5, isBold: true, color: COLORS.secondaryText };
         const style = { size: 7, isBold: columnIndex === 0, maxWidth: columnWidth - CELL_PADDING };
         drawText(document, title, { x, y: top + ROW_HEIGHT / 2 }, titleStyle);
         rows.forEach((runway, rowIndex) => {

@@ -5,10 +5,10 @@ export const CONTENT_WIDTH = PAGE_WIDTH - 2 * MARGIN;
 export const CONTENT_RIGHT = PAGE_WIDTH - MARGIN;
 
 export const COLORS = {
-  paper: '#FFFFFF',
-  ink: '#1F2024',
-  quiet: '#666973',
-  rule: '#C9CBD2',
+  background: '#FFFFFF',
+  foreground: '#1F2024',
+  secondaryText: '#666973',
+  border: '#C9CBD2',
   fill: '#F5F5F7',
   accent: '#C2186B',
   pavement: '#CFD2D8',

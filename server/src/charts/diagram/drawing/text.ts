@@ -51,7 +51,7 @@ export function drawText(
   anchor: Point,
   style: TextStyle,
 ): void {
-  const { color = COLORS.ink, align = 'left', maxWidth = Infinity } = style;
+  const { color = COLORS.foreground, align = 'left', maxWidth = Infinity } = style;
   const naturalWidth = measureText(document, text, style);
   const shrinkFactor = Math.min(1, maxWidth / naturalWidth);
   const size = style.size * shrinkFactor;

@@ -1,14 +1,16 @@
-import {
-  normalizeCourse,
-  normalizeLongitude,
-  RADIANS_PER_DEGREE,
-  type BoundingBox,
-  type Position,
-} from '../geo/index.ts';
+import { normalizeCourse, normalizeLongitude, RADIANS_PER_DEGREE } from './angles.ts';
+import { NM_PER_DEGREE } from './greatCircle.ts';
+import type { Position } from './position.ts';
 
-const NM_PER_DEGREE = 60;
+/** A box that spans the antimeridian has `west` greater than `east`. */
+export interface BoundingBox {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}
 
-function computeWidthDeg({ west, east }: BoundingBox): number {
+export function computeBoxWidthDeg({ west, east }: BoundingBox): number {
   return west <= east ? east - west : east - west + 360;
 }
 
@@ -17,7 +19,7 @@ export function expandBox(
   latMarginDeg: number,
   lonMarginDeg: number,
 ): BoundingBox {
-  const spansAllLongitudes = computeWidthDeg(box) + 2 * lonMarginDeg >= 360;
+  const spansAllLongitudes = computeBoxWidthDeg(box) + 2 * lonMarginDeg >= 360;
   return {
     south: Math.max(-90, box.south - latMarginDeg),
     north: Math.min(90, box.north + latMarginDeg),
@@ -37,18 +39,18 @@ export function createBoxBetween(from: Position, to: Position): BoundingBox {
   };
 }
 
-/** A box that contains every position within `radiusNm` of `centre`. */
-export function createBoxAround(centre: Position, radiusNm: number): BoundingBox {
+/** A box that contains every position within `radiusNm` of `center`. */
+export function createBoxAround(center: Position, radiusNm: number): BoundingBox {
   const radiusDeg = radiusNm / NM_PER_DEGREE;
-  const polewardLat = Math.min(90, Math.abs(centre.lat) + radiusDeg);
+  const polewardLat = Math.min(90, Math.abs(center.lat) + radiusDeg);
   const lonRadiusDeg = radiusDeg / Math.cos(polewardLat * RADIANS_PER_DEGREE);
-  return expandBox(createBoxBetween(centre, centre), radiusDeg, lonRadiusDeg);
+  return expandBox(createBoxBetween(center, center), radiusDeg, lonRadiusDeg);
 }
 
 export function areBoxesOverlapping(first: BoundingBox, second: BoundingBox): boolean {
   if (first.south > second.north || second.south > first.north) return false;
   return (
-    normalizeCourse(second.west - first.west) <= computeWidthDeg(first) ||
-    normalizeCourse(first.west - second.west) <= computeWidthDeg(second)
+    normalizeCourse(second.west - first.west) <= computeBoxWidthDeg(first) ||
+    normalizeCourse(first.west - second.west) <= computeBoxWidthDeg(second)
   );
 }

@@ -1,4 +1,5 @@
-import { computeDistanceNm, type Position } from '../geo/index.ts';
+import { computeDistanceNm } from './greatCircle.ts';
+import type { Position } from './position.ts';
 
 /** A copy of `points`, the nearest to `origin` first. */
 export function sortByDistance<Point extends Position>(

@@ -131,6 +131,6 @@ test('oceanic tracks are drawn until they expire or are switched off', async ({ 
   await expect(getMapLabel(page, 'V')).toBeVisible();
   await expect(getMapLabel(page, 'Z')).toHaveCount(0);
 
-  await toggleLayer(page, 'Oceanic tracks');
+  await toggleLayer(page, 'Tracks');
   await expect(page.getByTestId('map-line-track')).toHaveCount(0);
 });

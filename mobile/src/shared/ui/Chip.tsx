@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 interface ChipProps extends Action {
   isSelected: boolean;
   isDisabled?: boolean;
+  /** For a crowded row: less padding, plus a share of the row's spare width. */
+  isCompact?: boolean;
   /** `checkbox` for a chip that toggles on its own. */
   role?: 'radio' | 'checkbox';
 }
@@ -17,6 +19,7 @@ export function Chip({
   label,
   isSelected,
   isDisabled,
+  isCompact = false,
   role = 'checkbox',
   ...touchableProps
 }: ChipProps): ReactElement {
@@ -27,7 +30,8 @@ export function Chip({
       aria-checked={isSelected}
       disabled={isDisabled}
       className={clsx(
-        'items-center justify-center rounded-full border px-card',
+        'items-center justify-center rounded-full border',
+        isCompact ? 'grow px-sm' : 'px-card',
         isSelected ? 'border-accent bg-accent' : 'border-line bg-page',
       )}
       {...touchableProps}

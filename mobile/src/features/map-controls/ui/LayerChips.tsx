@@ -24,9 +24,10 @@ export function LayerChips({ layers, onChange }: LayerChipsProps): ReactElement 
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      contentContainerClassName="gap-sm px-lg"
+      contentContainerClassName="grow gap-xs px-lg"
     >
       <Chip
+        isCompact
         label="Enroute"
         isSelected={hasEnroute}
         onPress={() => onChange({ hasEnroute: !hasEnroute })}
@@ -34,13 +35,15 @@ export function LayerChips({ layers, onChange }: LayerChipsProps): ReactElement 
       {WEATHER_LAYERS.map((layer) => (
         <Chip
           key={layer}
+          isCompact
           label={WEATHER_LAYER_NAMES[layer]}
           isSelected={layer === weatherLayer}
           onPress={() => onChange({ weatherLayer: layer === weatherLayer ? null : layer })}
         />
       ))}
       <Chip
-        label="Oceanic tracks"
+        isCompact
+        label="Tracks"
         isSelected={hasTracks}
         onPress={() => onChange({ hasTracks: !hasTracks })}
       />

@@ -6,6 +6,7 @@ export * from './editRoute.ts';
 export * from './flightPlan.ts';
 export * from './generateRoute.ts';
 export { proposeOceanicRoute, rankTracksForPlan } from './oceanicRoute.ts';
+export * from './pastDeparture.ts';
 export * from './planDraft.ts';
 export * from './planningContext.ts';
 export * from './suggestAlternates.ts';

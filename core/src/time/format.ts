@@ -23,6 +23,11 @@ export function formatUtcDay(date: DateInput, now: Date): string {
   return RELATIVE_DAY_NAMES[dayOffset] ?? format(date, pattern, { in: utc });
 }
 
+/** "Today 23:10Z" */
+export function formatUtcDayAndTime(date: DateInput, now: Date): string {
+  return `${formatUtcDay(date, now)} ${formatUtcTime(date)}`;
+}
+
 /** "0:42" or "5:08" */
 export function formatHoursAndMinutes(durationMin: number): string {
   const roundedMin = Math.round(durationMin);

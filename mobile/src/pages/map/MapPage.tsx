@@ -2,13 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 
 import type { Size } from '@/shared/map/model';
-import type { TabPageProps } from '@/shared/navigation';
 
 import { MapScreen } from './MapScreen';
-import { useShownPlan } from './useShownPlan';
 
-export function MapPage(props: TabPageProps<'Map'>): ReactElement {
-  const shownPlan = useShownPlan(props);
+export function MapPage(): ReactElement {
   const [size, setSize] = useState<Size | null>(null);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -20,7 +17,7 @@ export function MapPage(props: TabPageProps<'Map'>): ReactElement {
 
   return (
     <View className="flex-1 overflow-hidden bg-sea" onLayout={handleLayout} testID="map-screen">
-      {size && <MapScreen size={size} {...shownPlan} />}
+      {size && <MapScreen size={size} />}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import type { Position } from '@thirty-west/core/geo';
 import type { ReactElement } from 'react';
 
 import { findPointAt, selectChartDetail, type MapPoint } from '@/entities/map';
+import { useMapPlan } from '@/entities/plan';
 import { InformationPanel, useInformationPanel } from '@/features/information-panel';
 import {
   AirwayLayerButton,
@@ -29,14 +30,14 @@ import { MapOverlay } from './MapOverlay';
 import { useMapInsets } from './useMapInsets';
 import { useMapScene } from './useMapScene';
 import { usePlanFit } from './usePlanFit';
-import type { ShownPlan } from './useShownPlan';
 
 const INITIAL_CAMERA = { ...projectToWorld({ lat: 46, lon: -36 }), zoom: 1.25 };
 /** Close enough for fixes, airway names and frequencies. */
 const SEARCH_RESULT_ZOOM = 7;
 
-export function MapScreen({ size, ...shownPlan }: ShownPlan & { size: Size }): ReactElement {
-  const { plan, onHidePlan } = shownPlan;
+export function MapScreen({ size }: { size: Size }): ReactElement {
+  const mapPlan = useMapPlan();
+  const { plan } = mapPlan;
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const tabBarHeight = useBottomTabBarHeight();
@@ -55,7 +56,7 @@ export function MapScreen({ size, ...shownPlan }: ShownPlan & { size: Size }): R
     isSuspended: !isFocused || panel.point !== null,
   });
   const fitPlan = usePlanFit(
-    shownPlan,
+    mapPlan,
     controls,
     panel.point ? [panelInsets] : routeInsetOptions,
     followMode,
@@ -109,7 +110,7 @@ export function MapScreen({ size, ...shownPlan }: ShownPlan & { size: Size }): R
               <PlanPill
                 title={`${plan.dep} → ${plan.dest}`}
                 onOpen={() => navigation.navigate('PlanSummary', { planId: plan.id })}
-                onHide={onHidePlan}
+                onHide={() => mapPlan.setPlanId(null)}
               />
             )}
           </>

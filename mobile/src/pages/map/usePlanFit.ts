@@ -1,14 +1,13 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
+import type { MapPlan } from '@/entities/plan';
 import type { FollowMode } from '@/features/track-flight';
 import type { CameraControls } from '@/shared/map';
 import { sampleGreatCircles, type Insets } from '@/shared/map/model';
 
-import type { ShownPlan } from './useShownPlan';
-
 /** Fits the route whenever a plan is opened or its route changes. Returns a way to do so again. */
 export function usePlanFit(
-  { plan, openRequest }: ShownPlan,
+  { plan, openCount }: MapPlan,
   controls: CameraControls,
   insetOptions: readonly Insets[],
   followMode: FollowMode,
@@ -23,10 +22,13 @@ export function usePlanFit(
     );
   }
 
-  const handlePlanOpened = useEffectEvent(() => {
-    // A plan that is only restored from storage does not take the camera from the aircraft.
-    if (openRequest || !followMode.isFollowing) fitPlan();
+  const handledOpenCountRef = useRef(0);
+  const handlePlanChange = useEffectEvent(() => {
+    const isNewlyOpened = openCount > handledOpenCountRef.current;
+    handledOpenCountRef.current = openCount;
+    // A plan that is only restored, exported or edited does not end follow mode.
+    if (isNewlyOpened || !followMode.isFollowing) fitPlan();
   });
-  useEffect(() => handlePlanOpened(), [plan?.waypoints, openRequest]);
+  useEffect(() => handlePlanChange(), [plan?.waypoints, openCount]);
   return fitPlan;
 }

@@ -1,6 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { MutationStatus } from '@tanstack/react-query';
-import { checkRoute, generateRoute, type RouteProposal } from '@thirty-west/core/plan';
+import {
+  checkRoute,
+  clearPastDeparture,
+  generateRoute,
+  type RouteProposal,
+} from '@thirty-west/core/plan';
 import { useRef, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -8,8 +13,9 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import {
   applyRouteEdit,
   applyRouteProposal,
-  clearPastDeparture,
+  clearPastDraftDeparture,
   updateDraft,
+  usePlanDraftStore,
   type ValidatedDraft,
 } from '@/entities/plan';
 import { useSettings } from '@/entities/settings';
@@ -38,6 +44,7 @@ export function PlanEditorScreen({
   onSave,
 }: PlanEditorScreenProps): ReactElement {
   const { draft, lookup, errors, inputs, route } = state;
+  const savedPlan = usePlanDraftStore((draftState) => draftState.savedPlan);
   const navigation = useNavigation();
   const now = useNow();
   const createPlanningContext = useCreatePlanningContext();
@@ -54,8 +61,9 @@ export function PlanEditorScreen({
   async function proposeRoute(): Promise<RouteProposal | null> {
     if (!inputs) return null;
     Keyboard.dismiss();
+    const retimedInputs = clearPastDeparture(inputs, savedPlan, now);
     const proposal = await generation.runSearch((control) =>
-      generateRoute(inputs, draft.chosenTrack, createPlanningContext(), control),
+      generateRoute(retimedInputs, draft.chosenTrack, createPlanningContext(), control),
     );
     if (!proposal) return null;
     shouldRevealRouteRef.current = route === null;
@@ -71,7 +79,7 @@ export function PlanEditorScreen({
   }
 
   function replanTrack(): void {
-    clearPastDeparture(now);
+    clearPastDraftDeparture(now);
     openTracks();
   }
 

@@ -23,7 +23,14 @@ export function PlanSummaryPage({
   return (
     <Screen testID="plan-summary-screen">
       <StackHeader title="Plan summary">
-        {plan && <Button variant="text" label="Edit" onPress={() => editPlan(plan)} />}
+        {plan && (
+          <Button
+            variant="text"
+            label="Edit"
+            className="!justify-end"
+            onPress={() => editPlan(plan)}
+          />
+        )}
       </StackHeader>
       {isPending && (
         <Column>

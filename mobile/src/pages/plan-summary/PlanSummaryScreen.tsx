@@ -3,7 +3,7 @@ import { computeFlight } from '@thirty-west/core/flight';
 import type { FlightPlan } from '@thirty-west/core/plan';
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { clearPastDeparture, startEditingPlan } from '@/entities/plan';
+import { clearPastDraftDeparture, startEditingPlan, useMapPlan } from '@/entities/plan';
 import { useSettings } from '@/entities/settings';
 import { ExportSheet } from '@/features/export-plan';
 import { InformationPanel, useInformationPanel } from '@/features/information-panel';
@@ -27,16 +27,18 @@ export function PlanSummaryScreen({ plan }: { plan: FlightPlan }): ReactElement 
   const settings = useSettings();
   const flight = useMemo(() => computeFlight(plan, settings), [plan, settings]);
   const [isExporting, setIsExporting] = useState(false);
+  const { openPlan } = useMapPlan();
   const panel = useInformationPanel();
   const sectionProps = { plan, flight, settings };
 
   function openMap(): void {
-    navigation.navigate('Tabs', { screen: 'Map', params: { planId: plan.id } }, { pop: true });
+    openPlan(plan.id);
+    navigation.navigate('Tabs', { screen: 'Map' }, { pop: true });
   }
 
   function replanTrack(): void {
     startEditingPlan(plan);
-    clearPastDeparture(clock.now());
+    clearPastDraftDeparture(clock.now());
     navigation.navigate('PlanEditor');
     navigation.navigate('PlanTracks');
   }

@@ -43,7 +43,7 @@ export function SimulatorPage({ navigation }: TabPageProps<'Simulator'>): ReactE
         <ConnectionCard
           status={status}
           onDisconnect={actions.disconnect}
-          onOpenMap={() => navigation.navigate('Map', undefined, { merge: true })}
+          onOpenMap={() => navigation.navigate('Map')}
         >
           {status.state === 'connected' && <LiveFigures />}
           {status.wasRefused && (

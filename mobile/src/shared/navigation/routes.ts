@@ -6,7 +6,7 @@ import type { PublishedChart } from '@thirty-west/core/charts';
 export type TabRoutes = {
   Plans: undefined;
   Tracks: undefined;
-  Map: { planId?: string } | undefined;
+  Map: undefined;
   Simulator: undefined;
   Settings: undefined;
 };

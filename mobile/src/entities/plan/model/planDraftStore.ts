@@ -1,5 +1,6 @@
 import { formatTrackName } from '@thirty-west/core/oceanic';
 import {
+  clearPastDeparture,
   createDraftFromPlan,
   EMPTY_DRAFT,
   type DraftRoute,
@@ -7,7 +8,6 @@ import {
   type PlanDraft,
   type RouteProposal,
 } from '@thirty-west/core/plan';
-import { isBefore } from 'date-fns/isBefore';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
@@ -71,11 +71,9 @@ export function applyRouteEdit(route: DraftRoute): void {
   updateDraft({ route, chosenTrack: null }, { message });
 }
 
-/** A flight that is planned again departs now, unless its departure time is still ahead. */
-export function clearPastDeparture(now: Date): void {
-  const { manualDepartAt } = usePlanDraftStore.getState().draft;
-  if (manualDepartAt !== null && isBefore(manualDepartAt, now))
-    updateDraft({ manualDepartAt: null });
+export function clearPastDraftDeparture(now: Date): void {
+  const { draft, savedPlan } = usePlanDraftStore.getState();
+  updateDraft(clearPastDeparture(draft, savedPlan, now));
 }
 
 export function hasUnsavedChanges({ draft, savedPlan }: PlanDraftState): boolean {

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { FlightPlan } from '@thirty-west/core/plan';
+import { retimePlan, type FlightPlan } from '@thirty-west/core/plan';
 
 import { useWritePlan } from '@/entities/plan';
 import { useAddForecastWinds } from '@/entities/wind';
@@ -23,7 +23,7 @@ function describeFailure(error: Error): string {
     : NO_FORECAST_MESSAGE;
 }
 
-export function useUpdateWinds(plan: FlightPlan): WindUpdate {
+export function useUpdateWinds(plan: FlightPlan, eteMin: number): WindUpdate {
   const { clock } = useServices();
   const addForecastWinds = useAddForecastWinds();
   const writePlan = useWritePlan();
@@ -31,14 +31,11 @@ export function useUpdateWinds(plan: FlightPlan): WindUpdate {
   const write = useMutation({ mutationFn: writePlan });
 
   function updateWinds(): void {
-    const now = clock.now().toISOString();
-    const departAt = plan.isDepartureManual ? plan.departAt : now;
     write.reset();
-    // This callback does not run once the screen has closed, when the plan may be gone.
-    forecast.mutate(
-      { ...plan, departAt, updatedAt: now },
-      { onSuccess: (forecastPlan) => forecastPlan && write.mutate(forecastPlan) },
-    );
+    // This callback does not run once the screen has closed, when the plan may be deleted.
+    forecast.mutate(retimePlan(plan, eteMin, clock.now()), {
+      onSuccess: (forecastPlan) => forecastPlan && write.mutate(forecastPlan),
+    });
   }
 
   const error = forecast.error ?? write.error;

@@ -1,4 +1,4 @@
-import { formatUtcDay, formatUtcTime } from '@thirty-west/core/time';
+import { formatUtcDayAndTime } from '@thirty-west/core/time';
 import { formatSpeed, type Units } from '@thirty-west/core/units';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -18,7 +18,7 @@ function describeWind(meanTailwindKt: number | null, units: Units): string {
 
 export function FuelSection({ plan, flight, settings }: SummarySectionProps): ReactElement {
   const now = useNow();
-  const { updateWinds, isPending, failureMessage } = useUpdateWinds(plan);
+  const { updateWinds, isPending, failureMessage } = useUpdateWinds(plan, flight.fuel.eteMin);
   const issuedAt = plan.winds?.issuedAt;
 
   return (
@@ -27,7 +27,7 @@ export function FuelSection({ plan, flight, settings }: SummarySectionProps): Re
       <View className="-my-sm flex-row items-center gap-sm">
         <Text size="hint" color="quiet" className="flex-1">
           {issuedAt
-            ? `Forecast run: ${formatUtcDay(issuedAt, now)} ${formatUtcTime(issuedAt)}`
+            ? `Forecast run: ${formatUtcDayAndTime(issuedAt, now)}`
             : 'Planned without a forecast'}
         </Text>
         <Button

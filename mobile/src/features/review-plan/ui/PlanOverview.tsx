@@ -1,16 +1,18 @@
-import { formatDuration, formatUtcTime } from '@thirty-west/core/time';
+import { formatDuration, formatUtcDayAndTime } from '@thirty-west/core/time';
 import { formatDistance } from '@thirty-west/core/units';
 import { addMinutes } from 'date-fns/addMinutes';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatAirportCity, formatRouteLabel, PlanHeading } from '@/entities/plan';
+import { useNow } from '@/shared/services';
 import { Notice, StatTile } from '@/shared/ui';
 
 import { createFuelTable } from '../model/fuelTable';
 import type { SummarySectionProps } from '../model/sectionProps';
 
 export function PlanOverview({ plan, flight, settings }: SummarySectionProps): ReactElement {
+  const now = useNow();
   const { total, excessMessage } = createFuelTable(flight, plan.alternate, settings);
   const arriveAt = addMinutes(plan.departAt, Math.round(flight.fuel.eteMin));
 
@@ -19,9 +21,9 @@ export function PlanOverview({ plan, flight, settings }: SummarySectionProps): R
       <PlanHeading
         dep={plan.dep}
         dest={plan.dest}
-        depCaption={`${formatUtcTime(plan.departAt)} · ${formatAirportCity(plan.airports.dep)}`}
+        depCaption={`${formatUtcDayAndTime(plan.departAt, now)}\n${formatAirportCity(plan.airports.dep)}`}
         middleCaption={`${plan.aircraftId} · ${formatRouteLabel(plan)}`}
-        destCaption={`${formatAirportCity(plan.airports.dest)} · ${formatUtcTime(arriveAt)}`}
+        destCaption={`${formatUtcDayAndTime(arriveAt, now)}\n${formatAirportCity(plan.airports.dest)}`}
       />
       <View className="flex-row flex-wrap gap-sm">
         <StatTile

@@ -1,4 +1,4 @@
-import { formatUtcDay, formatUtcTime } from '@thirty-west/core/time';
+import { formatUtcDayAndTime } from '@thirty-west/core/time';
 import { WEATHER_COLOR_SCALES, type ColorScale } from '@thirty-west/core/weather';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -74,7 +74,7 @@ export function WeatherLegend({ state }: { state: WeatherLayerState }): ReactEle
           {title}, {unit}
         </Text>
         <Text size="tiny" color="quiet">
-          Forecast · {formatUtcDay(state.validAt, now)} {formatUtcTime(state.validAt)}
+          Forecast · {formatUtcDayAndTime(state.validAt, now)}
         </Text>
       </View>
       <ColorBar stops={stops} />

@@ -192,6 +192,16 @@ describe('route text', () => {
     );
   });
 
+  it('starts at a Mach number from an airport in mid-ocean', async () => {
+    const azoresPlan = buildPlan(await generateProposal([], { airportPair: 'LPLA KJFK' }));
+    expect(formatRouteText(azoresPlan)).toMatch(/^M084F350 .+\/N0484F350 /);
+  });
+
+  it('keeps the Mach number along the whole airway that crosses the ocean', async () => {
+    const guamPlan = buildPlan(await generateProposal([], { airportPair: 'PHNL PGUM' }));
+    expect(formatRouteText(guamPlan)).toContain('KATHS/M084F350 A450 BAGBE/N0484F350');
+  });
+
   it('gives a turboprop no Mach number', async () => {
     const inputs = { aircraft: getAircraft('PC12'), cruiseFt: 28_000 };
     const turbopropPlan = buildPlan(

@@ -19,14 +19,14 @@ function formatSpeedAndLevel(plan: FlightPlan): string {
   return `N${formatDigits(getAircraft(plan.aircraftId).cruiseKtas, 4)}${formatLevel(plan)}`;
 }
 
-/** Suffixes by waypoint index: a jet changes to Mach at the oceanic entry, and back at the exit. */
+/** By waypoint index: a jet changes to Mach at the oceanic entry, and back at the exit. */
 function createSpeedChanges(plan: FlightPlan): Partial<Record<number, string>> {
   const { cruiseMach } = getAircraft(plan.aircraftId);
   const span = plan.routeType === 'OCEANIC' ? findOceanSpan(plan.waypoints, plan.track) : null;
   if (!span || cruiseMach === null) return {};
   return {
-    [span.entryIndex]: `/M${formatDigits(cruiseMach * 100, 3)}${formatLevel(plan)}`,
-    [span.exitIndex]: `/${formatSpeedAndLevel(plan)}`,
+    [span.entryIndex]: `M${formatDigits(cruiseMach * 100, 3)}${formatLevel(plan)}`,
+    [span.exitIndex]: formatSpeedAndLevel(plan),
   };
 }
 
@@ -36,17 +36,18 @@ export function formatRouteText(plan: FlightPlan): string {
   const waypoints =
     plan.track?.system === 'PACOTS' ? detachTrack(plan.waypoints, plan.track) : plan.waypoints;
   const speedChanges = createSpeedChanges(plan);
-  const tokens = [formatSpeedAndLevel(plan)];
+  // An airport in mid-ocean is itself the entry.
+  const tokens = [speedChanges[0] ?? formatSpeedAndLevel(plan)];
   listLegs(waypoints).forEach(([from, to], legIndex) => {
     const next = waypoints[legIndex + 2];
     const continuesOnAirway = to.via !== null && to.via === next?.via;
-    const speedChange = speedChanges[legIndex + 1] ?? '';
+    const speedChange = speedChanges[legIndex + 1];
     if (continuesOnAirway && !speedChange) return;
     // ICAO omits DCT between two coordinates.
     const isImpliedDirect =
       to.via === null && from.kind === 'COORDINATE' && to.kind === 'COORDINATE';
     if (!isImpliedDirect) tokens.push(to.via ?? 'DCT');
-    if (next) tokens.push(to.ident + speedChange);
+    if (next) tokens.push(speedChange ? `${to.ident}/${speedChange}` : to.ident);
   });
   return tokens.join(' ');
 }

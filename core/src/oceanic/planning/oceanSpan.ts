@@ -31,7 +31,7 @@ export function findTrackSpan(
   return { system: track.system, entryIndex, exitIndex: entryIndex + track.points.length - 1 };
 }
 
-/** The run of coordinates around mid-ocean, with the named point at each end of it. */
+/** The airway or run of coordinates around mid-ocean, with the named point at each end of it. */
 function findOffTrackSpan(waypoints: readonly RoutePoint[]): OceanSpan | null {
   const crossing = findOceanCrossing(waypoints[0]!, waypoints.at(-1)!);
   if (!crossing) return null;
@@ -40,6 +40,11 @@ function findOffTrackSpan(waypoints: readonly RoutePoint[]): OceanSpan | null {
   if (entryIndex === -1) return null;
 
   let exitIndex = entryIndex + 1;
+  const airway = waypoints[exitIndex]!.via;
+  if (airway) {
+    while (waypoints[entryIndex]?.via === airway) entryIndex--;
+    while (waypoints[exitIndex + 1]?.via === airway) exitIndex++;
+  }
   while (waypoints[entryIndex]?.kind === 'COORDINATE') entryIndex--;
   while (waypoints[exitIndex]?.kind === 'COORDINATE') exitIndex++;
   return { system: crossing.system, entryIndex, exitIndex };

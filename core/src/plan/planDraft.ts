@@ -55,6 +55,18 @@ export function getDraftRoute({ route, depText, destText }: PlanDraft): DraftRou
   return joinsAirports ? route : null;
 }
 
+/** The return flight. The alternate served the old destination, and a track is one-way. */
+export function reverseDraft(draft: PlanDraft): PlanDraft {
+  return {
+    ...draft,
+    depText: draft.destText,
+    destText: draft.depText,
+    alternateText: '',
+    // Without a route, the pilot may be swapping the airports to suit the track.
+    chosenTrack: getDraftRoute(draft) ? null : draft.chosenTrack,
+  };
+}
+
 export function createDraftFromPlan(plan: FlightPlan): PlanDraft {
   return {
     depText: plan.dep,

@@ -1,4 +1,4 @@
-import { normalizeAirportCode } from '@thirty-west/core/plan';
+import { normalizeAirportCode, reverseDraft } from '@thirty-west/core/plan';
 import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, View, type TextInput } from 'react-native';
 
@@ -48,7 +48,7 @@ export function AirportPair({ draft, lookup, errors, onChange }: DraftFieldProps
 
   function swapAirports(): void {
     setTypingRole(null);
-    onChange({ depText: draft.destText, destText: draft.depText });
+    onChange(reverseDraft(draft));
   }
 
   return (

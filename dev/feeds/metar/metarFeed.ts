@@ -1,3 +1,4 @@
+import { HPA_PER_INHG } from '@thirty-west/core/units';
 import { utc } from '@date-fns/utc';
 import type { Clock } from '@thirty-west/core/time';
 import { addHours } from 'date-fns/addHours';
@@ -9,8 +10,6 @@ import { Hono, type Context } from 'hono';
 
 import { selectConditions, type Conditions } from './conditions.ts';
 import type { StandInFeed } from '../standInFeed.ts';
-
-const HPA_PER_INCH_OF_MERCURY = 33.8639;
 
 type ReportFactory = (icaoId: string, conditions: Conditions, now: Date) => object;
 
@@ -35,7 +34,7 @@ const createMetar: ReportFactory = (icaoId, conditions, now) => {
     in: utc,
   });
   const pressure = isNorthAmerican(icaoId)
-    ? `A${Math.round((decoded.altim / HPA_PER_INCH_OF_MERCURY) * 100)}`
+    ? `A${Math.round((decoded.altim / HPA_PER_INHG) * 100)}`
     : `Q${String(decoded.altim).padStart(4, '0')}`;
   const weather = formatWeatherGroups(icaoId, conditions);
   return {

@@ -28,10 +28,10 @@ function createTabOptions(routeName: keyof TabRoutes): BottomTabNavigationOption
   const icon = TAB_ICONS[routeName];
   return {
     headerShown: false,
-    tabBarIcon: ({ focused, size }) => (
+    tabBarIcon: ({ focused }) => (
       <Icon
         name={focused ? icon : `${icon}-outline`}
-        size={size}
+        size="xl"
         color={focused ? 'accent' : 'quiet'}
       />
     ),

@@ -5,7 +5,7 @@ import { updateDraft, usePlanDraftStore } from '@/entities/plan';
 import { useSettings } from '@/entities/settings';
 import { AircraftList, CategoryFilter, listAircraftSections } from '@/features/pick-aircraft';
 import type { StackPageProps } from '@/shared/navigation';
-import { Column, EmptyState, Screen, ScrollContent, StackHeader, TextField } from '@/shared/ui';
+import { Column, EmptyState, Screen, ScrollContent, SearchField, StackHeader } from '@/shared/ui';
 
 export function AircraftPickerPage({ navigation }: StackPageProps<'AircraftPicker'>): ReactElement {
   const settings = useSettings();
@@ -28,10 +28,8 @@ export function AircraftPickerPage({ navigation }: StackPageProps<'AircraftPicke
     <Screen testID="aircraft-picker-screen">
       <StackHeader title="Choose an aircraft" />
       <Column className="gap-md pb-xs">
-        <TextField
+        <SearchField
           label="Search aircraft"
-          isLabelHidden
-          icon="search"
           placeholder="Name or type code"
           value={text}
           onChangeText={setText}

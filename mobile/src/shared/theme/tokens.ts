@@ -18,6 +18,8 @@ export const SPACING = {
 
 export const MAX_WIDTHS = { dialog: 310, tabBar: 440, column: 640 };
 
+export const ICON_SIZES = { xs: 13, sm: 15, md: 18, lg: 20, xl: 22, xxl: 30 };
+
 export const RADII = { small: 8, control: 12, card: 16, sheet: 24, full: 999 };
 
 export const FONT_FAMILIES = {

@@ -19,7 +19,7 @@ export function Badge({ label, tone = 'neutral', icon, testID }: BadgeProps): Re
     <View
       className={clsx('flex-row items-center gap-xs rounded-full px-sm py-xs', backgroundClass)}
     >
-      {icon && <Icon name={icon} size={13} color={color} />}
+      {icon && <Icon name={icon} size="xs" color={color} />}
       <Text size="hint" weight="semibold" color={color} testID={testID}>
         {label}
       </Text>

@@ -63,7 +63,7 @@ export function Button({
       {...touchableProps}
     >
       {isBusy && <ActivityIndicator color={colors[color]} aria-hidden />}
-      {!isBusy && icon && <Icon name={icon} size={17} color={color} />}
+      {!isBusy && icon && <Icon name={icon} size="md" color={color} />}
       <Text size={size} weight="bold" color={color} className="shrink text-center">
         {label}
       </Text>

@@ -14,7 +14,7 @@ export function FieldError({
   if (!message) return null;
   return (
     <View role="alert" className="flex-row gap-xs pt-xs">
-      <Icon name="alert-circle" size={15} color="danger" />
+      <Icon name="alert-circle" size="sm" color="danger" />
       <Text size="hint" weight="bold" color="danger" className="flex-1">
         {message}
       </Text>

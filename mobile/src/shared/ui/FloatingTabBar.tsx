@@ -6,12 +6,11 @@ import { BlurView } from 'expo-blur';
 import { use, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SPACING, useColors, useIsDarkTheme } from '@/shared/theme';
+import { ICON_SIZES, SPACING, useColors, useIsDarkTheme } from '@/shared/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const ICON_SIZE = 22;
 /** Not `adjustsFontSizeToFit`, which on iOS also shrinks text that fits if it has a line height. */
 const MAX_LABEL_SCALE = 1.2;
 
@@ -51,7 +50,7 @@ export function FloatingTabBar({
                   {descriptors[route.key]?.options.tabBarIcon?.({
                     focused,
                     color: colors[color],
-                    size: ICON_SIZE,
+                    size: ICON_SIZES.xl,
                   })}
                   <Text
                     size="tiny"

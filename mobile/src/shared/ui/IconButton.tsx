@@ -33,7 +33,7 @@ export function IconButton({
       )}
       {...touchableProps}
     >
-      <Icon name={icon} color={color} size={variant === 'circle' ? 18 : 22} />
+      <Icon name={icon} color={color} size={variant === 'circle' ? 'md' : 'xl'} />
     </Touchable>
   );
 }

@@ -11,7 +11,7 @@ export function IconDisc({ icon, tone }: { icon: IconName; tone: Tone }): ReactE
     <View
       className={clsx('h-disc w-disc items-center justify-center rounded-full', backgroundClass)}
     >
-      <Icon name={icon} size={30} color={color} />
+      <Icon name={icon} size="xxl" color={color} />
     </View>
   );
 }

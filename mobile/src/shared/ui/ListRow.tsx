@@ -42,7 +42,7 @@ export function ListRow({
         ) : null}
       </View>
       {trailing}
-      {hasChevron && <Icon name="chevron-forward" size={18} />}
+      {hasChevron && <Icon name="chevron-forward" size="md" />}
     </>
   );
 

@@ -46,7 +46,7 @@ export function Notice({
       )}
       testID={testID}
     >
-      <Icon name={icon ?? DEFAULT_ICONS[tone]} size={18} color={color} />
+      <Icon name={icon ?? DEFAULT_ICONS[tone]} size="md" color={color} />
       <View className="flex-1 items-start">
         {title ? (
           <Text weight="bold" color={color}>

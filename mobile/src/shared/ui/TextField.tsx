@@ -50,7 +50,7 @@ export function TextField({
           selectFieldBorderClass(Boolean(error), isFocused),
         )}
       >
-        {icon && <Icon name={icon} size={18} />}
+        {icon && <Icon name={icon} size="md" />}
         <TextInput
           accessibilityLabel={label}
           size="value"

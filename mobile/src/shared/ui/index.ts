@@ -20,6 +20,7 @@ export * from './PassthroughView';
 export * from './ProgressBar';
 export * from './RowGroup';
 export * from './Screen';
+export * from './SearchField';
 export * from './Section';
 export * from './Sheet';
 export * from './Skeleton';

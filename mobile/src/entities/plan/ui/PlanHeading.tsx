@@ -39,7 +39,7 @@ export function PlanHeading({
           {dep}
         </Text>
         <DashedLine />
-        <Icon name="airplane" size={18} color="accent" />
+        <Icon name="airplane" size="md" color="accent" />
         <DashedLine />
         <Text size="code" weight="bold">
           {dest}

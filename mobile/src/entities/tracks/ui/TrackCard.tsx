@@ -77,7 +77,7 @@ export function TrackCard({
         )}
         {card.warning !== null && (
           <View className="flex-row gap-xs">
-            <Icon name="warning" size={15} color="caution" />
+            <Icon name="warning" size="sm" color="caution" />
             <Text size="hint" weight="medium" color="caution" className="flex-1">
               {card.warning}
             </Text>

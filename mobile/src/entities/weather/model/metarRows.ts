@@ -1,8 +1,13 @@
-import { formatAltitude, formatCourse, formatInteger, type Units } from '@thirty-west/core/units';
+import {
+  formatAltitude,
+  formatCourse,
+  formatInteger,
+  HPA_PER_INHG,
+  METRES_PER_STATUTE_MILE,
+  type Units,
+} from '@thirty-west/core/units';
 import type { CloudLayer, Metar } from '@thirty-west/core/weather';
 
-const METRES_PER_STATUTE_MILE = 1609.344;
-const HPA_PER_INHG = 33.8639;
 const NOT_REPORTED = 'Not reported';
 
 const COVER_NAMES: Record<CloudLayer['cover'], string> = {

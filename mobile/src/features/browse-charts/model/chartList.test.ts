@@ -2,27 +2,31 @@ import { groupCharts } from './chartGroups';
 import { selectChartListState } from './chartListState';
 
 const ils = { id: 'ils', type: 'APPROACH', title: 'ILS OR LOC RWY 04L', edition: '2701' };
-const loaded = (data) => ({ data, isError: false });
-const listed = (editions, isComplete = true) => loaded({ editions, isComplete });
-const PENDING = loaded(undefined);
+const createQueryResult = (data) => ({ data, isError: false });
+const createListResult = (editions, isComplete = true) =>
+  createQueryResult({ editions, isComplete });
+const PENDING = createQueryResult(undefined);
 
 describe('selectChartListState', () => {
   it('shows downloads while the server has not answered', () => {
-    expect(selectChartListState(PENDING, loaded([ils]))).toMatchObject({
+    expect(selectChartListState(PENDING, createQueryResult([ils]))).toMatchObject({
       coverage: 'loading',
       charts: [{ id: 'ils', downloaded: true, isWithdrawn: false }],
     });
   });
 
   it('tells an unreachable server from an airport without charts', () => {
-    expect(selectChartListState({ isError: true }, loaded([])).kind).toBe('unavailable');
-    expect(selectChartListState(listed([]), loaded([])).kind).toBe('empty');
+    expect(selectChartListState({ isError: true }, createQueryResult([])).kind).toBe('unavailable');
+    expect(selectChartListState(createListResult([]), createQueryResult([])).kind).toBe('empty');
   });
 
   it.each([true, false])(
     'marks an unlisted download as withdrawn only in a complete list (%s)',
     (isComplete) => {
-      const { charts } = selectChartListState(listed([], isComplete), loaded([ils]));
+      const { charts } = selectChartListState(
+        createListResult([], isComplete),
+        createQueryResult([ils]),
+      );
       expect(charts).toMatchObject([{ isWithdrawn: isComplete }]);
     },
   );

@@ -7,9 +7,9 @@ import {
   Notice,
   RowGroup,
   ScrollContent,
+  SearchField,
   Section,
   Skeleton,
-  TextField,
 } from '@/shared/ui';
 
 import { groupCharts } from '../model/chartGroups';
@@ -55,10 +55,8 @@ export function ChartList({
     <>
       {(charts.length >= MIN_SEARCHABLE_CHART_COUNT || isFiltered) && (
         <Column className="pb-xs">
-          <TextField
+          <SearchField
             label="Search charts"
-            isLabelHidden
-            icon="search"
             placeholder="Runway or procedure"
             value={searchText}
             onChangeText={setSearchText}

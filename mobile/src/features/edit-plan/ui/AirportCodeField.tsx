@@ -4,13 +4,12 @@ import { View } from 'react-native';
 
 import {
   FieldError,
+  MAX_SEARCH_LENGTH,
   selectFieldBorderClass,
   Text,
   TextInput,
   type TextInputProps,
 } from '@/shared/ui';
-
-const MAX_TEXT_LENGTH = 60;
 
 interface AirportCodeFieldProps extends Pick<
   TextInputProps,
@@ -50,7 +49,7 @@ export function AirportCodeField({
           value={value}
           placeholder="ICAO"
           autoCapitalize="characters"
-          maxLength={MAX_TEXT_LENGTH}
+          maxLength={MAX_SEARCH_LENGTH}
           selectTextOnFocus={airportName !== undefined}
           className="z-10 -my-sm min-h-target font-bold"
           onFocus={() => setIsFocused(true)}
@@ -61,7 +60,7 @@ export function AirportCodeField({
           {airportName ?? 'Code or city'}
         </Text>
       </View>
-      {/* Half-typed text is not yet a mistake, so the message is calm until the field is left. */}
+      {/* While the field has focus its text may be incomplete, so the message is styled as a hint. */}
       {isFocused && visibleError ? (
         <Text size="hint" weight="bold" color="quiet" className="pt-xs">
           {visibleError}

@@ -1,7 +1,9 @@
 import { findAircraft } from '@thirty-west/core/aircraft';
+import { computeDistanceNm } from '@thirty-west/core/geo';
+import { formatDistance } from '@thirty-west/core/units';
 import { useState, type ReactElement } from 'react';
 
-import { Button, FieldRow, Sheet, TextField } from '@/shared/ui';
+import { Button, FieldRow, SearchField, Sheet } from '@/shared/ui';
 
 import type { DraftFieldProps } from '../model/draftFieldProps';
 import { AirportSuggestions } from './AirportSuggestions';
@@ -27,10 +29,8 @@ function AlternateSheet({
       title="Alternate airport"
       onClose={onClose}
       header={
-        <TextField
+        <SearchField
           label="Search airports"
-          isLabelHidden
-          icon="search"
           placeholder="Code, city or name"
           value={text}
           onChangeText={setText}
@@ -59,6 +59,12 @@ function AlternateSheet({
   );
 }
 
+/** The distance reveals an alternate that was chosen for an earlier destination. */
+function formatAlternateHint({ lookup: { dest, alternate }, units }: DraftFieldProps): string {
+  if (!dest || !alternate) return 'Alternate';
+  return `Alternate · ${formatDistance(computeDistanceNm(dest, alternate), units)}`;
+}
+
 export function AlternateField(props: DraftFieldProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -66,7 +72,7 @@ export function AlternateField(props: DraftFieldProps): ReactElement {
       <FieldRow
         icon="git-branch-outline"
         title={props.draft.alternateText || 'None'}
-        hint="Alternate"
+        hint={formatAlternateHint(props)}
         error={props.errors.alternate}
         className="flex-1"
         onPress={() => setIsOpen(true)}

@@ -7,9 +7,8 @@ import { useState, type ReactElement } from 'react';
 
 import { WaypointSymbol } from '@/entities/map';
 import { useServices } from '@/shared/services';
-import { EmptyState, ErrorState, ListRow, RowGroup, Sheet, Text, TextField } from '@/shared/ui';
+import { EmptyState, ErrorState, ListRow, RowGroup, SearchField, Sheet, Text } from '@/shared/ui';
 
-const MAX_TEXT_LENGTH = 60;
 const INPUT_HELP =
   'Type a VOR, NDB, fix or airport code, or a position such as 54N020W or 51.47, -0.45.';
 
@@ -32,6 +31,7 @@ export function AddWaypointSheet({
     data: suggestions = [],
     isError,
     isFetching,
+    isPlaceholderData,
     refetch,
   } = useQuery({
     queryKey: ['waypointSuggestions', text, points],
@@ -40,12 +40,16 @@ export function AddWaypointSheet({
     gcTime: 0,
   });
 
+  function addFirstSuggestion(): void {
+    if (!isPlaceholderData && suggestions[0]) onAdd(suggestions[0].point);
+  }
+
   function renderSuggestions(): ReactElement {
     if (isError)
       return (
         <ErrorState
           title="Couldn’t search"
-          message="The navigation data didn’t answer."
+          message="The navigation data couldn’t be read."
           onRetry={() => void refetch()}
         />
       );
@@ -85,16 +89,14 @@ export function AddWaypointSheet({
       title="Add waypoint"
       onClose={onClose}
       header={
-        <TextField
+        <SearchField
           label="Ident or position"
-          isLabelHidden
-          icon="search"
-          placeholder="Ident or position"
           autoFocus
           autoCapitalize="characters"
-          maxLength={MAX_TEXT_LENGTH}
+          enterKeyHint="go"
           value={text}
           onChangeText={setText}
+          onSubmitEditing={addFirstSuggestion}
         />
       }
     >

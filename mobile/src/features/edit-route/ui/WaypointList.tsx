@@ -62,7 +62,7 @@ export const WaypointList = memo(function WaypointList({
             }
             className="h-target w-target items-center justify-center"
           >
-            <Icon name="reorder-two-outline" size={22} />
+            <Icon name="reorder-two-outline" size="xl" />
           </View>
         </Sortable.Handle>
       </WaypointRow>

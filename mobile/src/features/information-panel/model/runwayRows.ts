@@ -1,7 +1,6 @@
-import { RADIANS_PER_DEGREE } from '@thirty-west/core/geo';
 import type { Runway } from '@thirty-west/core/navdata';
 import { formatAltitude, formatCourse, type Units } from '@thirty-west/core/units';
-import type { SurfaceWind } from '@thirty-west/core/weather';
+import { computeRunwayWind, type RunwayWind, type SurfaceWind } from '@thirty-west/core/weather';
 
 export interface RunwayRow {
   title: string;
@@ -12,26 +11,7 @@ export interface RunwayRow {
   isFavoured: boolean;
 }
 
-interface WindComponents {
-  headwindKt: number;
-  /** Positive from the right. */
-  crosswindKt: number;
-}
-
-/** Runway headings and METAR winds are both in degrees true. */
-function computeWindComponents(
-  { headingDeg }: Runway,
-  wind: SurfaceWind | null,
-): WindComponents | null {
-  if (headingDeg === null || !wind || wind.directionDeg === null) return null;
-  const angleRad = (wind.directionDeg - headingDeg) * RADIANS_PER_DEGREE;
-  return {
-    headwindKt: Math.round(wind.speedKt * Math.cos(angleRad)),
-    crosswindKt: Math.round(wind.speedKt * Math.sin(angleRad)),
-  };
-}
-
-function formatWindComponents({ headwindKt, crosswindKt }: WindComponents): RunwayRow['wind'] {
+function formatWindComponents({ headwindKt, crosswindKt }: RunwayWind): RunwayRow['wind'] {
   const isTailwind = headwindKt < 0;
   const side = crosswindKt > 0 ? 'right' : 'left';
   return {
@@ -47,7 +27,7 @@ export function listRunwayRows(
   wind: SurfaceWind | null,
   units: Units,
 ): RunwayRow[] {
-  const winds = runways.map((runway) => computeWindComponents(runway, wind));
+  const winds = runways.map((runway) => computeRunwayWind(runway, wind));
   const bestHeadwindKt = Math.max(...winds.map((components) => components?.headwindKt ?? 0));
   return runways.map(({ ident, lengthFt, headingDeg }, index) => {
     const components = winds[index];

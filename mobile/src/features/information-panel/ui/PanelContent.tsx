@@ -89,7 +89,7 @@ export function PanelContent({
         {isError && (
           <Notice
             tone="danger"
-            message="The navigation data could not be read."
+            message="The navigation data couldn’t be read."
             action={{ label: 'Try again', onPress: () => void refetch() }}
           />
         )}

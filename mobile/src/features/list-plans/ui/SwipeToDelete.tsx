@@ -42,7 +42,7 @@ export function SwipeToDelete({
           )}
           onPress={requestDelete}
         >
-          <Icon name="trash-outline" size={22} color="onAccent" />
+          <Icon name="trash-outline" size="xl" color="onAccent" />
           <Text size="detail" weight="bold" color="onAccent">
             Delete
           </Text>

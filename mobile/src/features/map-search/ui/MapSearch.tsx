@@ -21,7 +21,7 @@ export function MapSearch({ origin, onSelect }: MapSearchProps): ReactElement {
         className="flex-1 flex-row items-center gap-sm rounded-full border border-line bg-page px-card"
         onPress={() => setIsOpen(true)}
       >
-        <Icon name="search" size={18} />
+        <Icon name="search" size="md" />
         <Text color="quiet" numberOfLines={1} className="flex-1">
           Search
         </Text>

@@ -7,11 +7,10 @@ import { View } from 'react-native';
 import { WaypointSymbol, type MapPoint } from '@/entities/map';
 import { useSettings } from '@/entities/settings';
 import { useServices } from '@/shared/services';
-import { EmptyState, ErrorState, ListRow, Sheet, Skeleton, Text, TextField } from '@/shared/ui';
+import { EmptyState, ErrorState, ListRow, SearchField, Sheet, Skeleton, Text } from '@/shared/ui';
 
 import { searchPoints } from '../model/searchPoints';
 
-const MAX_SEARCH_LENGTH = 60;
 const SKELETON_HEIGHTS = [36, 36, 36];
 
 interface MapSearchSheetProps {
@@ -49,15 +48,9 @@ export function MapSearchSheet({ origin, onSelect, onClose }: MapSearchSheetProp
       onClose={onClose}
       testID="map-search-sheet"
       header={
-        <TextField
+        <SearchField
           label="Airport, navaid or fix"
-          placeholder="Airport, navaid or fix"
-          isLabelHidden
-          icon="search"
           autoFocus
-          autoCorrect={false}
-          returnKeyType="search"
-          maxLength={MAX_SEARCH_LENGTH}
           value={text}
           onChangeText={setText}
           onSubmitEditing={selectFirstResult}
@@ -70,8 +63,8 @@ export function MapSearchSheet({ origin, onSelect, onClose }: MapSearchSheetProp
       {!isBlank && isFetching && !results?.length && <Skeleton heights={SKELETON_HEIGHTS} />}
       {!isBlank && isError && (
         <ErrorState
-          title="Search failed"
-          message="The navigation data could not be read."
+          title="Couldn’t search"
+          message="The navigation data couldn’t be read."
           onRetry={() => void refetch()}
         />
       )}

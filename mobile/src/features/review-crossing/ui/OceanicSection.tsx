@@ -62,7 +62,7 @@ export function OceanicSection({
             value={`${entry.ident} ${formatUtcTime(entry.time)}`}
             className="flex-1"
           />
-          <Icon name="arrow-forward" size={18} color="accent" />
+          <Icon name="arrow-forward" size="md" color="accent" />
           <Figure
             label="Exit"
             value={`${exit.ident} ${formatUtcTime(exit.time)}`}

@@ -17,7 +17,7 @@ function TripRow({ row, table }: { row: FuelRow; table: FuelTableModel }): React
         onPress={() => setIsExpanded(!isExpanded)}
       >
         <Text color="secondary">{row.label}</Text>
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={15} color="accent" />
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size="sm" color="accent" />
         <Text
           color="secondary"
           isTabular

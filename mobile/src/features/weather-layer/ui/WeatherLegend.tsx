@@ -50,7 +50,7 @@ function StatusCard({ icon, message }: { icon: IconName; message: string }): Rea
       padding="rows"
       className="min-h-target max-w-full flex-row items-center gap-sm"
     >
-      <Icon name={icon} size={18} />
+      <Icon name={icon} size="md" />
       <Text size="detail" weight="semibold" className="shrink">
         {message}
       </Text>

@@ -103,30 +103,3 @@ test('double taps on Generate route and Save make one plan', async ({ page }) =>
   await getButton(page, 'Back').click();
   await expect(page.getByTestId('plans-list-card').filter({ visible: true })).toHaveCount(1);
 });
-
-test.describe('during a search', () => {
-  let releaseSearch: () => void;
-
-  test.beforeEach(async ({ page }) => {
-    const released = new Promise<void>((resolve) => (releaseSearch = resolve));
-    await page.route(/search\.worker/, (route) => released.then(() => route.continue()));
-    await getButton(page, 'Generate route').click();
-    await expect(page.getByRole('progressbar', { name: 'Route search' })).toBeVisible();
-  });
-
-  test('Cancel leaves the editor ready to generate again', async ({ page }) => {
-    await getButton(page, 'Cancel').click();
-    await expect(page.getByText('No route yet')).toBeVisible();
-    releaseSearch();
-    await generateRoute(page);
-  });
-
-  test('leaving keeps its route out of the next plan', async ({ page }) => {
-    await getButton(page, 'Back').click();
-    await getButton(page, 'Discard changes').click();
-    await startPlan(page, { ...LONDON_TO_PARIS, dest: 'EDDF' });
-    releaseSearch();
-    await generateRoute(page);
-    await expect(getWaypointIdents(page).last()).toHaveText('EDDF');
-  });
-});

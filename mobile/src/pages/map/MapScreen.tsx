@@ -99,7 +99,7 @@ export function MapScreen({ size }: { size: Size }): ReactElement {
             <TrackingBar
               aircraft={aircraft}
               plan={plan}
-              onPress={() => navigation.navigate('Tabs', { screen: 'Simulator' })}
+              onOpenTab={(screen) => navigation.navigate('Tabs', { screen })}
             />
           )
         }

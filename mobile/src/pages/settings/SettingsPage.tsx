@@ -47,6 +47,11 @@ export function SettingsPage({ navigation }: TabPageProps<'Settings'>): ReactEle
             <ListRow icon="git-merge-outline" title="SID/STAR" trailing={comingSoonBadge} />
             <ListRow icon="book-outline" title="Logbook" trailing={comingSoonBadge} />
             <ListRow
+              icon="airplane-outline"
+              title="More aircraft and charts"
+              trailing={comingSoonBadge}
+            />
+            <ListRow
               icon="library-outline"
               title="Data sources and licences"
               hint={cycle && `Airways from cycle ${cycle}`}

@@ -14,7 +14,7 @@ import type { TrackedAircraft } from '../model/useTrackedAircraft';
 interface TrackingBarProps {
   aircraft: TrackedAircraft;
   plan: FlightPlan | null;
-  onPress: () => void;
+  onOpenTab: (tab: 'Plans' | 'Simulator') => void;
 }
 
 /** A component of its own, so that its timer runs only while the aircraft is lost. */
@@ -22,10 +22,11 @@ function SampleAge({ receivedAt }: { receivedAt: Date }): string {
   return `Last position ${formatSampleAge(receivedAt, useNow(1000))}`;
 }
 
-export function TrackingBar({ aircraft, plan, onPress }: TrackingBarProps): ReactElement {
+export function TrackingBar({ aircraft, plan, onOpenTab }: TrackingBarProps): ReactElement {
   const { sample, receivedAt, isLost } = aircraft;
   const units = useSettings();
   const progress = useRouteProgress(plan?.waypoints, sample);
+  const needsPlan = !plan && !isLost;
   const figures = [
     { id: 'speed', label: 'Ground speed', value: formatSpeed(sample.gsKt, units) },
     { id: 'altitude', label: 'Altitude', value: formatAltitude(sample.altFt, units) },
@@ -35,8 +36,8 @@ export function TrackingBar({ aircraft, plan, onPress }: TrackingBarProps): Reac
   return (
     <Touchable
       isLabelledByContent
-      accessibilityHint="Opens the simulator connection"
-      onPress={onPress}
+      accessibilityHint={needsPlan ? 'Opens your plans' : 'Opens the simulator connection'}
+      onPress={() => onOpenTab(needsPlan ? 'Plans' : 'Simulator')}
       testID="tracking-bar"
     >
       <Card padding="rows" className="gap-xxs py-sm">

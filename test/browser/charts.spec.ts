@@ -203,8 +203,9 @@ test('the viewer', async ({ page }) => {
   });
 
   await test.step('zooms with a pinch', async () => {
-    const placeFingers = (gap: number) => [-gap, gap].map((x) => ({ ...center, x: center.x + x }));
-    await moveFingers(page, [40, 60, 80].map(placeFingers));
+    const createTouchPoints = (gap: number) =>
+      [-gap, gap].map((x) => ({ ...center, x: center.x + x }));
+    await moveFingers(page, [40, 60, 80].map(createTouchPoints));
     await expectPaperHeight(2 * fittedHeight);
   });
 

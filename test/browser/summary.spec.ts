@@ -123,7 +123,7 @@ test('the chosen units replace the default ones on every planning screen', async
   await expect(page.getByTestId('plans-list-card')).toContainText(/\d km/);
 });
 
-test('a plan keeps its forecast wind when the server is gone', async ({ page }) => {
+test('a plan keeps its forecast wind when the server is unreachable', async ({ page }) => {
   await openApp(page, getSharedBackendParams());
   await createPlan(page, LONDON_TO_PARIS);
   await expect(page.getByText(/^Forecast wind/)).toBeVisible();

@@ -32,7 +32,7 @@ test('acceptance check 9: in airplane mode the weather layer shows the offline m
   await expect(page.getByTestId('map-weather-legend')).toContainText('Wind at FL340, kt');
 });
 
-test('the weather layer shows the offline message when the server goes away', async ({ page }) => {
+test('the weather layer shows the offline message when the server stops', async ({ page }) => {
   await openWindLayer(page);
   await page.route('**/weather/**', (route) => route.abort());
   await toggleLayer(page, 'Clouds');

@@ -143,7 +143,7 @@ describe('once samples have come', () => {
     expect(store.getState().trail.segments[0]).toHaveLength(3);
   });
 
-  it('stops retrying and forgets the trail on disconnect', () => {
+  it('stops retrying and clears the trail on disconnect', () => {
     jest.advanceTimersByTime(20_000);
     store.getState().disconnect();
     expect(store.getState()).toMatchObject({ state: 'disconnected', trail: null });

@@ -26,7 +26,7 @@ export interface SimConnection extends NetworkAddress {
 export interface SimulatorState extends SimConnection {
   trail: Trail | null;
   connect(address: NetworkAddress): void;
-  /** Also forgets the trail. */
+  /** Also clears the trail. */
   disconnect(): void;
   /** For the return from the background, where timers stop and sockets may be closed. */
   resume(): void;

@@ -9,7 +9,7 @@ import { createSimulatorStore } from '../model/simulatorStore';
 import { SimulatorContext } from '../model/useSimulator';
 
 function KeepAwake(): null {
-  // Releasing the lock rejects on Android when the activity is already gone.
+  // Releasing the lock rejects on Android when the activity is already destroyed.
   useKeepAwake('simulator', { suppressDeactivateWarnings: true });
   return null;
 }

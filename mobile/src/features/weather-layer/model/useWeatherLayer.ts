@@ -42,7 +42,7 @@ export function useWeatherLayer(layer: WeatherLayer | null): WeatherLayerState {
     staleTime: 0,
     refetchInterval: ({ state }) => (state.error ? RETRY_INTERVAL_MS : REFRESH_INTERVAL_MS),
   });
-  // A missing tile looks like clear weather, so a tile error checks whether the server has gone.
+  // A missing tile looks like clear weather, so a tile error checks whether the server is reachable.
   const onTileError = useCallback(() => void refetch({ cancelRefetch: false }), [refetch]);
 
   if (layer === null) return { kind: 'off' };

@@ -134,7 +134,7 @@ export function useCameraGestures(props: MapPainterProps): CameraGestures {
     return Gesture.Race(Gesture.Simultaneous(pan, pinch), Gesture.Exclusive(doubleTap, tap));
   }, [size, liveCamera, isUserMove, isUserZooming, onCameraChange, onDragStart, onPress]);
 
-  function onWheel({ nativeEvent: { deltaY, offsetX, offsetY } }: WheelEvent): void {
+  function handleWheel({ nativeEvent: { deltaY, offsetX, offsetY } }: WheelEvent): void {
     const zoomDelta = -deltaY / WHEEL_PX_PER_ZOOM_LEVEL;
     const camera = zoomCamera({ camera: liveCamera.get(), size }, zoomDelta, {
       x: offsetX,
@@ -149,5 +149,5 @@ export function useCameraGestures(props: MapPainterProps): CameraGestures {
     }, WHEEL_DEBOUNCE_MS);
   }
 
-  return { liveCamera, gesture, onWheel };
+  return { liveCamera, gesture, onWheel: handleWheel };
 }

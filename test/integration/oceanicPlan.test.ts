@@ -115,7 +115,7 @@ describe('generating with a track that the pilot chose', () => {
       validTo: '2026-12-31T08:00:00Z',
     };
     expect((await generateProposal(BOTH_TRACKS, { chosenTrack })).note).toBe(
-      'NAT Z expired at 08:00Z. This route follows the fastest track, NAT V.',
+      'NAT Z expired at 08:00Z. This route follows the fastest current track, NAT V.',
     );
   });
 });

@@ -59,7 +59,7 @@ function proposeRecommendedRoute(rankedPlan: RankedPlan, refusal: string | null)
   const option = recommendOption(ranking, now);
   if (option.track) {
     const replacement =
-      refusal && `This route follows the fastest track, ${formatTrackName(option.track)}.`;
+      refusal && `This route follows the fastest current track, ${formatTrackName(option.track)}.`;
     return { ...proposeOceanicRoute(option, inputs, [refusal, replacement]), chosenTrack: null };
   }
   const [alternative] = ranking.trackOptions

@@ -46,13 +46,13 @@ export function PlanHeading({
         </Text>
       </View>
       <View className="flex-row gap-sm">
-        <Text size="hint" color="quiet" className="flex-1" numberOfLines={2}>
+        <Text size="hint" color="quiet" className="flex-1">
           {depCaption}
         </Text>
         <Text size="hint" color="quiet" className="max-w-[40%] text-center">
           {middleCaption}
         </Text>
-        <Text size="hint" color="quiet" className="flex-1 text-right" numberOfLines={2}>
+        <Text size="hint" color="quiet" className="flex-1 text-right">
           {destCaption}
         </Text>
       </View>

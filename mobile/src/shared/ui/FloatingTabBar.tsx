@@ -28,7 +28,10 @@ export function FloatingTabBar({
     <View
       className="absolute bottom-0 w-full max-w-tabBar self-center px-md"
       style={{ paddingBottom: Math.max(insets.bottom, SPACING.lg) }}
-      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // While another screen covers the tabs, the height may be reported as 0.
+        if (layout.height > 0) reportHeight?.(layout.height);
+      }}
     >
       <View className="overflow-hidden rounded-full border border-line">
         <BlurView tint={blurTint}>
@@ -45,7 +48,7 @@ export function FloatingTabBar({
                   accessibilityShowsLargeContentViewer
                   accessibilityLargeContentTitle={route.name}
                   className="flex-1 items-center gap-xxs py-sm"
-                  onPress={() => navigation.navigate(route.name, route.params)}
+                  onPress={() => navigation.navigate(route.name)}
                 >
                   {descriptors[route.key]?.options.tabBarIcon?.({
                     focused,

@@ -20,6 +20,8 @@ interface PlanDraftState {
   planId: string;
   /** Null for a new plan. */
   savedPlan: FlightPlan | null;
+  /** `draft` as it was when editing started. */
+  initialDraft: PlanDraft;
   draft: PlanDraft;
   /** Tells the pilot about a side effect of the last change. The next change clears it. */
   note: DraftNote | null;
@@ -29,24 +31,29 @@ interface PlanDraftState {
 export const usePlanDraftStore = create<PlanDraftState>(() => ({
   planId: randomUUID(),
   savedPlan: null,
+  initialDraft: EMPTY_DRAFT,
   draft: EMPTY_DRAFT,
   note: null,
 }));
 
 export function startNewDraft(values: Partial<PlanDraft> = {}): void {
+  const draft = { ...EMPTY_DRAFT, ...values };
   usePlanDraftStore.setState({
     planId: randomUUID(),
     savedPlan: null,
-    draft: { ...EMPTY_DRAFT, ...values },
+    initialDraft: draft,
+    draft,
     note: null,
   });
 }
 
 export function startEditingPlan(plan: FlightPlan): void {
+  const draft = createDraftFromPlan(plan);
   usePlanDraftStore.setState({
     planId: plan.id,
     savedPlan: plan,
-    draft: createDraftFromPlan(plan),
+    initialDraft: draft,
+    draft,
     note: null,
   });
 }
@@ -76,7 +83,6 @@ export function clearPastDraftDeparture(now: Date): void {
   updateDraft(clearPastDeparture(draft, savedPlan, now));
 }
 
-export function hasUnsavedChanges({ draft, savedPlan }: PlanDraftState): boolean {
-  const initialDraft = savedPlan ? createDraftFromPlan(savedPlan) : EMPTY_DRAFT;
+export function hasUnsavedChanges({ draft, initialDraft }: PlanDraftState): boolean {
   return JSON.stringify(draft) !== JSON.stringify(initialDraft);
 }

@@ -42,6 +42,8 @@ const notamSearchSchema = z.object({
   notamList: z.array(z.object({ icaoMessage: optionalText, traditionalMessage: optionalText })),
 });
 
+/** In plain text this opens no tag, but the HTML parser would drop everything after it. */
+const UNCLOSED_BRACKET = /<(?![^<>]*>)/g;
 const LINE_BREAKING_TAGS = new Set(['br', 'div', 'li', 'p', 'pre', 'td', 'th', 'title']);
 
 function readIsoWindow(from?: string, to?: string): ValidityWindow | undefined {
@@ -108,6 +110,6 @@ export function readPage(page: string): TrackMessage[] {
   new FlatHtmlParser({
     ontext: (text) => chunks.push(text),
     onopentagname: (tagName) => chunks.push(LINE_BREAKING_TAGS.has(tagName) ? '\n' : ''),
-  }).end(page);
+  }).end(page.replace(UNCLOSED_BRACKET, ' '));
   return [{ text: normalizeMessageText(chunks.join('')) }];
 }

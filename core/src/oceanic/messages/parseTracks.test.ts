@@ -104,6 +104,7 @@ describe('parseTrackText', () => {
     ['no-break spaces', (text) => text.replaceAll(' ', '\u00A0')],
     ['a byte order mark', (text) => `\uFEFF${text}`],
     ['a title', (text) => `[Event] A list of tracks for 31/12 <3\n\n${text}`],
+    ['an unclosed angle bracket', (text) => `No tracks <FL340 tonight\n${text}`],
     ['quote markers', (text) => text.replaceAll(/^/gm, '> ')],
     ['an HTML page', (text) => `<html><script>a<b</script><p>${text.replaceAll('\n', '<br>')}`],
   ])('is unaffected by %s', (_, transform) => {

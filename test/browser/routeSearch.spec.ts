@@ -6,13 +6,15 @@ import {
   startPlan,
 } from '../support/planning.ts';
 
+const WORKER_SCRIPT_URL = /\/search-\w+\.js$/;
+
 let releaseSearch: () => void;
 
 // Delaying the worker's script keeps a search pending for as long as a test needs.
 test.beforeEach(async ({ page }) => {
   const released = new Promise<void>((resolve) => (releaseSearch = resolve));
-  await page.route(/search\.worker/, (route) => released.then(() => route.continue()));
-  await openApp(page);
+  await page.route(WORKER_SCRIPT_URL, (route) => released.then(() => route.continue()));
+  await Promise.all([page.waitForRequest(WORKER_SCRIPT_URL), openApp(page)]);
   await startPlan(page, LONDON_TO_PARIS);
   await getButton(page, 'Generate route').click();
   await expect(page.getByRole('progressbar', { name: 'Route search' })).toBeVisible();

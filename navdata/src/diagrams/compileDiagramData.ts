@@ -14,7 +14,6 @@ import type { AptAirport } from '../dat/aptDat.ts';
 import { parseCycle, readDatFile } from '../dat/datFile.ts';
 import { createAirportRecord } from './airportRecord.ts';
 import { createLayoutRecord } from './layoutRecord.ts';
-import { matchRecodedAirports } from './matchRecodedAirports.ts';
 
 /** The airport database does not record its own date. */
 const AIRPORT_DATABASE_DATE = 'February 2026';
@@ -39,8 +38,6 @@ export async function compileDiagramData(sourceDirectory: string): Promise<void>
   const airports = readAirports();
   const aptText = readDatFile(sourceDirectory, 'apt');
   const layouts = createLayoutRecords(matchAptAirports(airports, aptText));
-  const unmatchedAirports = airports.filter(({ icao }) => !layouts.has(icao));
-  const recodedLayouts = createLayoutRecords(matchRecodedAirports(unmatchedAirports, aptText));
 
   await Promise.all([
     writeRecordFile(
@@ -51,7 +48,7 @@ export async function compileDiagramData(sourceDirectory: string): Promise<void>
     writeRecordFile(
       'layouts',
       { notice: readNotice('layouts'), date: `cycle ${parseCycle(aptText)}` },
-      [...layouts, ...recodedLayouts],
+      [...layouts],
     ),
   ]);
 }

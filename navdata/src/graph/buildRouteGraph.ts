@@ -6,7 +6,7 @@ import { findNeighbours } from './neighbours.ts';
 import { createRelayPoints } from './relayPoints.ts';
 
 /** Names such as "5E20" and "ATS" are not route designators, so no flight plan could give them. */
-const PLACEHOLDER_NAME = /^(\dE\d+[A-Z]?|ATS)$/;
+const PLACEHOLDER_NAME = /^(\d|ATS$)/;
 
 /** Each named segment in both directions, for a source that does not say which are one-way. */
 export function listTwoWaySegments(segments: NetworkSegment[]): NetworkSegment[] {

@@ -1,6 +1,6 @@
 import { computeTrueCourseDeg, type Position } from '@thirty-west/core/geo';
 
-import { createNearbyIndex } from './nearbyIndex.ts';
+import { createNearbyIndex } from '../nearbyIndex.ts';
 
 const SECTOR_WIDTH_DEG = 60;
 /** Above the diagonal of the relay lattice, so that every point has neighbours all around. */

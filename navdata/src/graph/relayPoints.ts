@@ -1,6 +1,6 @@
 import { RADIANS_PER_DEGREE, type Position } from '@thirty-west/core/geo';
 
-import { createNearbyIndex } from './nearbyIndex.ts';
+import { createNearbyIndex } from '../nearbyIndex.ts';
 
 const SPACING_DEG = 3;
 const MIN_CLEARANCE_NM = 90;

@@ -1,7 +1,7 @@
 import { computeDistanceNm, EARTH_RADIUS_NM, type Position } from '@thirty-west/core/geo';
 import { convertToUnitVector } from '@thirty-west/core/route';
 
-import { groupBy } from '../groupBy.ts';
+import { groupBy } from './groupBy.ts';
 
 interface NearbyPoint {
   index: number;

@@ -38,6 +38,15 @@ test('choosing a suggested airport removes the old route', async ({ page }) => {
   await expect(getWaypointIdents(page)).toHaveCount(0);
 });
 
+test('a new destination removes the old alternate', async ({ page }) => {
+  const alternate = page.getByTestId('plan-editor-alternate');
+  await alternate.click();
+  await getButton(page, /LFPO$/).click();
+  await expect(alternate).toContainText('LFPO');
+  await getTextbox(page, 'Destination').fill('KJFK');
+  await expect(alternate).toContainText('None');
+});
+
 test('the altitude follows the inputs until the pilot sets one', async ({ page }) => {
   const altitude = page.getByTestId('plan-editor-altitude');
   await expect(altitude).toContainText('FL190');

@@ -20,6 +20,13 @@ export function AirportPair({ draft, lookup, errors, onChange }: DraftFieldProps
   const isAmbiguous = suggestions.some(({ icao }) => icao !== normalizeAirportCode(typedText));
   const needsSuggestions = typingRole && typedText !== '' && (!lookup[typingRole] || isAmbiguous);
 
+  function changeAirportText(role: AirportRole, text: string): void {
+    setTypingRole(role);
+    // An alternate belongs to the destination that it was chosen for.
+    const alternateText = role === 'dest' && lookup.dest ? '' : draft.alternateText;
+    onChange({ [`${role}Text`]: text, alternateText });
+  }
+
   function selectAirport(role: AirportRole, icao: string): void {
     onChange({ [`${role}Text`]: icao });
     setTypingRole(null);
@@ -37,10 +44,7 @@ export function AirportPair({ draft, lookup, errors, onChange }: DraftFieldProps
         value={lookup[role]?.icao === text.toUpperCase() ? text.toUpperCase() : text}
         airportName={lookup[role]?.name}
         error={errors[role]}
-        onChangeText={(newText) => {
-          setTypingRole(role);
-          onChange({ [`${role}Text`]: newText });
-        }}
+        onChangeText={(newText) => changeAirportText(role, newText)}
         onSubmitEditing={() => bestMatch && selectAirport(role, bestMatch.icao)}
       />
     );

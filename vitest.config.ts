@@ -14,6 +14,8 @@ const sharedOptions = {
 
 export default defineConfig({
   test: {
+    // The default leaves one core idle, which is half of a two-core machine.
+    maxWorkers: '100%',
     projects: [
       {
         resolve: { alias: { '@': fileURLToPath(new URL('mobile/src', import.meta.url)) } },

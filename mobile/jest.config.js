@@ -35,6 +35,7 @@ module.exports = {
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
+  maxWorkers: '100%',
   // The first test of a file also pays for compiling React Native on a cold cache.
   testTimeout: 60_000,
 };

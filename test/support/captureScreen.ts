@@ -17,7 +17,7 @@ const BANNER_COLORS = { light: 'rgb(245, 245, 247)', dark: 'rgb(30, 33, 40)' };
 async function applyColorScheme(page: Page, colorScheme: 'light' | 'dark') {
   await expect(async () => {
     await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
-    await page.waitForTimeout(REPAINT_DELAY_MS);
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     await page.emulateMedia({ colorScheme });
     await expect(page.getByText(/^Sample data/)).toHaveCSS(
       'background-color',

@@ -18,5 +18,7 @@ export const CHROMIUM_LAUNCH_OPTIONS: LaunchOptions = {
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     '--disable-gpu',
     '--disable-quic',
+    // Preloading the address bar's pop-ups costs seconds of CPU for each test's new window.
+    '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PreloadTopChromeWebUI,InitialWebUI',
   ],
 };

@@ -23,7 +23,7 @@ type Cell = [upper: string, lower: string];
 const HEADINGS: Cell[] = [
   ['Waypoint', 'Via'],
   ['Course °M', 'Distance'],
-  ['Leg time', 'Elapsed'],
+  ['Time', 'Elapsed'],
   ['Fuel left', 'Altitude'],
 ];
 

@@ -18,7 +18,7 @@ export interface ChartDetail {
 const MIN_ZOOMS = {
   airports: { LARGE: 0, MEDIUM: 5.25, SMALL: 7.25 },
   navpoints: { VOR: 5.25, NDB: 6.75, FIX: 6.25 },
-  airways: { HIGH: 4.25, LOW: 4.75 },
+  airways: { HIGH: 4.5, LOW: 5 },
   trackNames: 2.25,
   trackPoints: 3.75,
   legNames: 2.75,

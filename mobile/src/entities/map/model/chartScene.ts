@@ -28,7 +28,12 @@ import {
 import { LABEL_STYLES, LINE_STYLES, SYMBOLS } from './chartStyles';
 import { isSamePoint, type MapPoint } from './mapPoint';
 import type { NavFeatures } from './navFeatures';
-import { buildTrackLines, placeTrackLabels, type ChartTrack } from './trackLayer';
+import {
+  buildTrackLines,
+  isTrackNearCanvas,
+  placeTrackLabels,
+  type ChartTrack,
+} from './trackLayer';
 
 export interface ChartContent {
   /** Empty without a plan. */
@@ -82,11 +87,12 @@ export function buildChartScene(
   content: ChartContent,
   features: NavFeatures,
 ): ChartScene {
-  const { route, alternate, tracks, selectedPoint } = content;
+  const { route, alternate, selectedPoint } = content;
   const { zoom } = viewport.camera;
   const detail = selectChartDetail(zoom, content.airwayLayer);
   const projection = createMercatorProjection(addOverscan(viewport));
   const layout = createLabelLayout(projection);
+  const tracks = content.tracks.filter((track) => isTrackNearCanvas(track, projection, zoom));
 
   const endPoints = listRouteEndPoints(route);
   const routePoints = [

@@ -1,6 +1,8 @@
 import type { Position } from '@thirty-west/core/geo';
 
 import {
+  computeBounds,
+  computeWorldSizePx,
   sampleGreatCircles,
   type Label,
   type LabelLayout,
@@ -24,6 +26,21 @@ const TONE_STYLES = [
   { tone: 'normal', line: LINE_STYLES.track, label: LABEL_STYLES.track },
   { tone: 'selected', line: LINE_STYLES.route, label: LABEL_STYLES.routePoint },
 ] as const;
+
+/** As a fraction of the world's width: more than a track's leg bulges beyond its ends. */
+const LEG_BULGE_MARGIN = 0.01;
+
+/** False only if no part of `track` can be on the canvas. */
+export function isTrackNearCanvas(
+  { points }: ChartTrack,
+  projection: Projection,
+  zoom: number,
+): boolean {
+  const { minX, minY, maxX, maxY } = computeBounds(points.map(projection.projectPosition));
+  const { width, height } = projection.size;
+  const distancePx = Math.max(-maxX, -maxY, minX - width, minY - height);
+  return distancePx <= LEG_BULGE_MARGIN * computeWorldSizePx(zoom);
+}
 
 export function buildTrackLines(
   tracks: readonly ChartTrack[],

@@ -24,7 +24,11 @@ export function wrapWorldDelta(deltaX: number): number {
 }
 
 export function projectToWorld({ lat, lon }: Position): Point {
-  const sinLat = Math.sin(clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE);
+  // This runs for every vertex, and the comparison is much cheaper than the call.
+  const isOnMap = lat >= -MAX_LATITUDE && lat <= MAX_LATITUDE;
+  const sinLat = Math.sin(
+    (isOnMap ? lat : clamp(lat, -MAX_LATITUDE, MAX_LATITUDE)) * RADIANS_PER_DEGREE,
+  );
   return { x: lon / 360 + 0.5, y: 0.5 - Math.atanh(sinLat) / (2 * Math.PI) };
 }
 

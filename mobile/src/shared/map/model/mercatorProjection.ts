@@ -1,58 +1,51 @@
-import { getViewportBounds, type Viewport } from './camera';
-import { computeBounds, formatPoint, type Point } from './geometry';
-import { computeWorldSizePx, projectPathToWorld, projectToWorld, wrapWorldDelta } from './mercator';
+import type { Position } from '@thirty-west/core/geo';
+
+import type { Viewport } from './camera';
+import { formatPoint, type Point } from './geometry';
+import { computeWorldSizePx, projectToWorld, wrapWorldDelta } from './mercator';
 import { buildMercatorBasemap } from './mercatorBasemap';
 import type { Projection } from './projection';
 
 export function createMercatorProjection(viewport: Viewport): Projection {
   const { camera, size } = viewport;
   const worldSizePx = computeWorldSizePx(camera.zoom);
-  const { minX, minY, maxX, maxY } = getViewportBounds(viewport);
+  const { width, height } = size;
 
-  /** Leaves out segments beyond the canvas, or more than half the world from its centre. */
-  function formatWorldCopy(points: Point[], copyIndex: number): string {
-    const originX = minX - copyIndex;
-    const left = Math.max(minX, camera.x - 0.5) - copyIndex;
-    const right = Math.min(maxX, camera.x + 0.5) - copyIndex;
+  function projectPosition(position: Position): Point {
+    const point = projectToWorld(position);
+    point.x = wrapWorldDelta(point.x - camera.x) * worldSizePx + width / 2;
+    point.y = (point.y - camera.y) * worldSizePx + height / 2;
+    return point;
+  }
+
+  /** On the far side of the world, a segment's ends are projected to opposite edges. */
+  function isSegmentVisible(from: Point, to: Point): boolean {
+    return (
+      (from.x >= 0 || to.x >= 0) &&
+      (from.x <= width || to.x <= width) &&
+      (from.y >= 0 || to.y >= 0) &&
+      (from.y <= height || to.y <= height) &&
+      Math.abs(to.x - from.x) <= worldSizePx / 2
+    );
+  }
+
+  function formatPath(positions: readonly Position[]): string {
     let path = '';
     let isPenDown = false;
-    for (let index = 1; index < points.length; index++) {
-      const from = points[index - 1] as Point;
-      const to = points[index] as Point;
-      const isVisible =
-        (from.x >= left || to.x >= left) &&
-        (from.x <= right || to.x <= right) &&
-        (from.y >= minY || to.y >= minY) &&
-        (from.y <= maxY || to.y <= maxY);
-      if (isVisible && !isPenDown) {
-        path += `M${formatPoint((from.x - originX) * worldSizePx, (from.y - minY) * worldSizePx)}`;
+    let from: Point | undefined;
+    for (let index = 0; index < positions.length; index++) {
+      const to = projectPosition(positions[index] as Position);
+      if (from && isSegmentVisible(from, to)) {
+        if (!isPenDown) path += `M${formatPoint(from.x, from.y)}`;
+        path += `L${formatPoint(to.x, to.y)}`;
+        isPenDown = true;
+      } else {
+        isPenDown = false;
       }
-      if (isVisible) {
-        path += `L${formatPoint((to.x - originX) * worldSizePx, (to.y - minY) * worldSizePx)}`;
-      }
-      isPenDown = isVisible;
+      from = to;
     }
     return path;
   }
 
-  return {
-    size,
-    projectPosition(position) {
-      const { x, y } = projectToWorld(position);
-      return {
-        x: wrapWorldDelta(x - camera.x) * worldSizePx + size.width / 2,
-        y: (y - minY) * worldSizePx,
-      };
-    },
-    formatPath(positions) {
-      const points = projectPathToWorld(positions);
-      const bounds = computeBounds(points);
-      let path = '';
-      for (let copy = Math.ceil(minX - bounds.maxX); copy <= maxX - bounds.minX; copy++) {
-        path += formatWorldCopy(points, copy);
-      }
-      return path;
-    },
-    getBasemap: () => buildMercatorBasemap(viewport),
-  };
+  return { size, projectPosition, formatPath, getBasemap: () => buildMercatorBasemap(viewport) };
 }

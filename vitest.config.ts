@@ -7,6 +7,8 @@ process.env.TZ = 'Pacific/Auckland';
 
 const TEST_TIMEOUT_MS = 60_000;
 const sharedOptions = {
+  // No test mocks a module, so files can share a worker's imports and its open navigation data.
+  isolate: false,
   setupFiles: ['test/support/seedProperties.ts'],
   testTimeout: TEST_TIMEOUT_MS,
   hookTimeout: TEST_TIMEOUT_MS,

@@ -1,6 +1,7 @@
 import { execSync } from 'node:child_process';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import { availableParallelism } from 'node:os';
 
 import { serve } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
@@ -14,7 +15,7 @@ import { OFFLINE_EXPO_ENVIRONMENT } from './expoEnvironment.ts';
  */
 export default async function serveApp(): Promise<() => void> {
   if (!process.env.REUSE_BUILD) {
-    execSync('npx expo export --platform web --no-minify', {
+    execSync(`npx expo export --platform web --no-minify --max-workers ${availableParallelism()}`, {
       cwd: 'dev',
       env: OFFLINE_EXPO_ENVIRONMENT,
     });

@@ -1,7 +1,16 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { PixelRatio } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { computeOffsetPx, type Camera, type Viewport } from '../model';
+
+const PIXEL_RATIO = PixelRatio.get();
+
+/** A layer that is offset by a fraction of a pixel is blurred, or rasterized again each frame. */
+function roundToDevicePixel(offsetPx: number): number {
+  'worklet';
+  return Math.round(offsetPx * PIXEL_RATIO) / PIXEL_RATIO;
+}
 
 interface WorldLayerProps {
   /** The view that the children are drawn for. */
@@ -19,7 +28,11 @@ export function WorldLayer({
     const live = liveCamera.get();
     const { x, y } = computeOffsetPx(live, camera);
     return {
-      transform: [{ translateX: x }, { translateY: y }, { scale: 2 ** (live.zoom - camera.zoom) }],
+      transform: [
+        { translateX: roundToDevicePixel(x) },
+        { translateY: roundToDevicePixel(y) },
+        { scale: 2 ** (live.zoom - camera.zoom) },
+      ],
     };
   });
 

@@ -38,14 +38,3 @@ export function unprojectFromWorld({ x, y }: Point): Position {
     lon: normalizeLongitude((x - 0.5) * 360),
   };
 }
-
-/** Projects `path` as one continuous line: past the antimeridian, x leaves the range 0 to 1. */
-export function projectPathToWorld(path: readonly Position[]): Point[] {
-  let previousX = 0.5;
-  return path.map((position) => {
-    const point = projectToWorld(position);
-    point.x = previousX + wrapWorldDelta(point.x - previousX);
-    previousX = point.x;
-    return point;
-  });
-}

@@ -14,6 +14,7 @@ import {
   getPanelTitle,
   tapMapAirport,
   toggleLayer,
+  waitUntilCameraStops,
 } from '../support/map.ts';
 import { moveFingers } from '../support/moveFingers.ts';
 import { createPlan } from '../support/planning.ts';
@@ -76,10 +77,12 @@ test('the chart responds to each gesture', async ({ page }) => {
       xs.map((x) => [{ x, y: 300 }]),
     );
     await expect(getMapLabel(page, 'LFAC')).toBeInViewport();
+    await waitUntilCameraStops(page);
   });
   await test.step('a double tap zooms in', async () => {
     await page.mouse.dblclick(195, 300);
     await expect(scale).toHaveText('10 nm');
+    await waitUntilCameraStops(page);
   });
   await test.step('the wheel zooms out', async () => {
     await page.mouse.wheel(0, 720);

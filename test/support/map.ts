@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { expect, getButton } from './browserTest.ts';
 
@@ -42,20 +42,28 @@ export async function waitForWeatherTiles(page: Page, layer: string) {
   }, `/weather/tiles/${layer}/`);
 }
 
-/** The centre of a label on the screen, once the map has stopped moving. */
-export async function getLabelCenter(page: Page, text: string) {
+/** The centre of `element` on the screen, once the map has stopped moving. */
+async function getStableCenter(element: Locator) {
   let center = { x: Infinity, y: Infinity };
   await expect(async () => {
     const previousCenter = center;
-    center = await getMapLabel(page, text).evaluate(async (label) => {
+    center = await element.evaluate(async (node) => {
       await new Promise(requestAnimationFrame);
       await new Promise(requestAnimationFrame);
-      const { x, y, width, height } = label.getBoundingClientRect();
+      const { x, y, width, height } = node.getBoundingClientRect();
       return { x: x + width / 2, y: y + height / 2 };
     });
     expect(center).toEqual(previousCenter);
   }).toPass({ intervals: [50], timeout: 15_000 });
   return center;
+}
+
+export function getLabelCenter(page: Page, text: string) {
+  return getStableCenter(getMapLabel(page, text));
+}
+
+export async function waitUntilCameraStops(page: Page) {
+  await getStableCenter(page.getByTestId('map-label').first());
 }
 
 /** Taps the airport symbol that is nearest to the label `icao`. */

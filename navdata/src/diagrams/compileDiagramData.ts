@@ -9,8 +9,7 @@ import {
 import type { LayoutRecord } from '@thirty-west/server/charts/diagram/data/records';
 
 import { matchAptAirports } from '../airports/matchAptAirports.ts';
-import { readAirports, type SourceAirport } from '../airports/readAirports.ts';
-import type { AptAirport } from '../dat/aptDat.ts';
+import { readAirports } from '../airports/readAirports.ts';
 import { parseCycle, readDatFile } from '../dat/datFile.ts';
 import { createAirportRecord } from './airportRecord.ts';
 import { createLayoutRecord } from './layoutRecord.ts';
@@ -22,22 +21,15 @@ function readNotice(name: RecordFileName): string {
   return readFileSync(join(DIAGRAM_DATA_DIRECTORY, `${name}.NOTICE.txt`), 'utf8');
 }
 
-function createLayoutRecords(
-  matches: Iterable<[SourceAirport, AptAirport]>,
-): Map<string, LayoutRecord> {
-  const layouts = new Map<string, LayoutRecord>();
-  for (const [{ icao }, aptAirport] of matches) {
-    const layout = createLayoutRecord(aptAirport);
-    if (layout) layouts.set(icao, layout);
-  }
-  return layouts;
-}
-
 /** Writes one file for each source, because the two share-alike licences cannot cover one file. */
 export async function compileDiagramData(sourceDirectory: string): Promise<void> {
   const airports = readAirports();
   const aptText = readDatFile(sourceDirectory, 'apt');
-  const layouts = createLayoutRecords(matchAptAirports(airports, aptText));
+  const layouts: [icao: string, layout: LayoutRecord][] = [];
+  for (const [{ icao }, aptAirport] of matchAptAirports(airports, aptText)) {
+    const layout = createLayoutRecord(aptAirport);
+    if (layout) layouts.push([icao, layout]);
+  }
 
   await Promise.all([
     writeRecordFile(
@@ -48,7 +40,7 @@ export async function compileDiagramData(sourceDirectory: string): Promise<void>
     writeRecordFile(
       'layouts',
       { notice: readNotice('layouts'), date: `cycle ${parseCycle(aptText)}` },
-      [...layouts],
+      layouts,
     ),
   ]);
 }
